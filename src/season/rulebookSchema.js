@@ -1,0 +1,19 @@
+import Joi from 'joi'
+import { choiceField, idField, momentField, optional, textField } from './validation'
+
+export const rulebookInputSchema = Joi.object({
+  title: textField(200).required(),
+  discipline: textField(80).required(),
+  version: optional(textField(80)),
+})
+
+export const rulebookSchema = rulebookInputSchema.keys({
+  id: idField.required(),
+  source: choiceField(['Federation', 'User']).required(),
+  fileUri: Joi.string().required(),
+  sizeBytes: Joi.number().integer().min(0).required(),
+  lastPage: Joi.number().integer().min(1).default(1),
+  addedAt: momentField.required(),
+  starredRules: Joi.array().items(textField(80)).default([]),
+  recentSearches: Joi.array().items(textField(200)).default([]),
+})
