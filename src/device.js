@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as netInfo from '@react-native-community/netinfo'
+import * as calendar from 'expo-calendar/legacy'
+import { getRandomValues, randomUUID } from 'expo-crypto'
+import * as documentPicker from 'expo-document-picker'
+import { Directory, File, Paths } from 'expo-file-system'
+import * as keepAwake from 'expo-keep-awake'
+import * as print from 'expo-print'
+import * as sharing from 'expo-sharing'
+import * as splashScreen from 'expo-splash-screen'
+import { Linking, Platform } from 'react-native'
+import blobUtil from 'react-native-blob-util'
+import Pdf from 'react-native-pdf'
+
+export const device = {
+  platform: Platform.OS,
+  keyValueStorage: AsyncStorage,
+  fileSystem: { Directory, File, Paths },
+  documentPicker,
+  sharing,
+  print,
+  calendar,
+  netInfo,
+  blobUtil,
+  keepAwake,
+  linking: Linking,
+  splashScreen,
+  Pdf,
+  getRandomValues,
+  newId: randomUUID,
+  now: () => new Date(),
+}

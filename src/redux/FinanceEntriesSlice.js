@@ -1,0 +1,5 @@
+import { createMatchRowsSlice } from './matchRows'
+
+export const financeEntriesSlice = createMatchRowsSlice('financeEntries')
+
+export const { selectRows: selectFinanceEntries } = financeEntriesSlice.selectors

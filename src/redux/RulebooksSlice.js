@@ -1,0 +1,20 @@
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
+import { rulebookDeleted, tablesReplaced } from './actions'
+
+const adapter = createEntityAdapter()
+
+export const rulebooksSlice = createSlice({
+  name: 'rulebooks',
+  initialState: adapter.getInitialState(),
+  reducers: { rulebookAdded: adapter.addOne, rulebookChanged: adapter.updateOne },
+  extraReducers: (builder) =>
+    builder
+      .addCase(rulebookDeleted, adapter.removeOne)
+      .addCase(tablesReplaced, (state, { payload }) => adapter.setAll(state, payload.rulebooks)),
+})
+
+export const { rulebookAdded, rulebookChanged } = rulebooksSlice.actions
+
+export const { selectAll: selectRulebooks, selectById: selectRulebook } = adapter.getSelectors(
+  (state) => state.rulebooks,
+)
