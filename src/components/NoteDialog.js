@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import { saveNote } from '../redux'
+import { checkTyped, noteInputSchema } from '../season'
+import { FormDialog } from './forms/FormDialog'
+import { TextField } from './forms/TextField'
+
+/** Edits `note`. One without an `id` is the start of a new note. */
+export const NoteDialog = ({ matchId, note = { text: '' }, onSaved, onClose }) => {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+
+  function save(input) {
+    dispatch(saveNote(matchId, input, note.id))
+    onSaved?.()
+  }
+
+  return (
+    <FormDialog
+      title={note.id ? t('notes.edit') : t('notes.add')}
+      defaultValues={{ text: note.text }}
+      check={(typed) => checkTyped(noteInputSchema, typed)}
+      onSave={save}
+      onClose={onClose}
+    >
+      <TextField name="text" label={t('notes.text')} multiline autoFocus />
+    </FormDialog>
+  )
+}

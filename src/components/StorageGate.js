@@ -1,0 +1,5 @@
+import { PersistGate } from 'redux-persist/integration/react'
+
+export const StorageGate = ({ persistor, children }) => (
+  <PersistGate persistor={persistor}>{children}</PersistGate>
+)

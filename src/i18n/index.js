@@ -1,0 +1,1 @@
+export { LocaleProvider, useFormats, useProblemText } from './LocaleProvider'

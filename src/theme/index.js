@@ -1,0 +1,2 @@
+export { GUTTER, layout, RADIUS, TOUCH_SIZE } from './layout'
+export { darkTheme, lightTheme } from './themes'
