@@ -1,0 +1,140 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { Portal, useTheme } from 'react-native-paper'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Provider, useDispatch, useSelector } from 'react-redux'
+import {
+  Appearance,
+  CrashBoundary,
+  Glyph,
+  MessageBar,
+  MessageProvider,
+  ServicesContext,
+  StorageGate,
+  useAppState,
+} from './src/components'
+import { createStore, readClock, selectSettings } from './src/redux'
+import * as screens from './src/screens'
+import { createServices } from './src/services'
+import { layout } from './src/theme'
+
+const Stack = createStackNavigator()
+const Tab = createBottomTabNavigator()
+
+const TAB_BAR_HEIGHT = 60
+const TABS = [
+  ['Dashboard', screens.DashboardScreen, 'chart-box'],
+  ['Matches', screens.MatchesScreen, 'calendar-month'],
+  ['Rulebooks', screens.RulebooksScreen, 'book-open-variant'],
+  ['Settings', screens.SettingsScreen, 'cog'],
+]
+
+const guardScreen = ({ children }) => <CrashBoundary>{children}</CrashBoundary>
+
+const Tabs = () => {
+  const { t } = useTranslation()
+  const { colors, fonts } = useTheme()
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.onSurfaceVariant,
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { ...fonts.labelMedium, letterSpacing: 0 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
+  }
+
+  return (
+    <Tab.Navigator screenLayout={guardScreen} screenOptions={screenOptions}>
+      {TABS.map(([name, component, icon]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Glyph name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  )
+}
+
+const Screens = memo(function Screens() {
+  return (
+    <Stack.Navigator
+      screenLayout={guardScreen}
+      screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="MatchForm" component={screens.MatchFormScreen} />
+      <Stack.Screen name="MatchDetail" component={screens.MatchDetailScreen} />
+      <Stack.Screen name="OnlineImport" component={screens.OnlineImportScreen} />
+      <Stack.Screen name="Standing" component={screens.StandingScreen} />
+      <Stack.Screen name="WorkRecord" component={screens.WorkRecordScreen} />
+      <Stack.Screen name="Viewer" component={screens.ViewerScreen} />
+      <Stack.Screen name="SearchAll" component={screens.SearchAllScreen} />
+      <Stack.Screen name="Catalogue" component={screens.CatalogueScreen} />
+      <Stack.Screen name="BackupPreview" component={screens.BackupPreviewScreen} />
+      <Stack.Screen name="About" component={screens.AboutScreen} />
+    </Stack.Navigator>
+  )
+})
+
+const WelcomeOrScreens = () => {
+  const welcomeSeen = useSelector((state) => selectSettings(state).welcomeSeen)
+  return welcomeSeen ? <Screens /> : <screens.WelcomeScreen />
+}
+
+const Shell = ({ persistor }) => {
+  const dispatch = useDispatch()
+  const [onTabs, setOnTabs] = useState(true)
+  useAppState((inFront) => inFront && dispatch(readClock()))
+
+  return (
+    <NavigationContainer
+      theme={useTheme().navigation}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => setOnTabs(!state?.index)}
+    >
+      <Portal.Host>
+        <StorageGate persistor={persistor} Recovery={screens.RecoveryScreen}>
+          <WelcomeOrScreens />
+        </StorageGate>
+        <MessageBar bottom={onTabs ? TAB_BAR_HEIGHT : 0} />
+      </Portal.Host>
+    </NavigationContainer>
+  )
+}
+
+const App = ({ device, presetSettings }) => {
+  const [services] = useState(() => createServices(device))
+  const [{ store, persistor }] = useState(() => createStore(services, presetSettings))
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <Appearance>
+                <MessageProvider>
+                  <Shell persistor={persistor} />
+                </MessageProvider>
+              </Appearance>
+            </Provider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+export default App

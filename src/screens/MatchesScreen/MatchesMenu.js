@@ -1,0 +1,1 @@
+export const MatchesMenu = () => null
