@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo'
+import { loadFonts } from './fonts'
+import { Preview } from './Preview'
+import { createPreviewControls } from './previewControls'
+import { createStandInDevice } from './standIns'
+import { browserHost } from './standIns/browserHost'
+import { createPdfComponent } from './standIns/pdf'
+
+async function start() {
+  const [device] = await Promise.all([createStandInDevice({ host: browserHost }), loadFonts()])
+  const controls = createPreviewControls({ ...device, Pdf: createPdfComponent(device) })
+  registerRootComponent(() => <Preview controls={controls} />)
+  return controls
+}
+
+// Browser tests and benchmarks reach the stand-ins through this promise.
+globalThis.preview = start()

@@ -1,0 +1,3 @@
+export function createNetInfo() {
+  return {}
+}
