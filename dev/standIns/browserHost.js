@@ -1,5 +1,7 @@
 import { createStore, del, get, keys, set } from 'idb-keyval'
 
+const createElement = (tag, properties) => Object.assign(document.createElement(tag), properties)
+
 export const browserHost = {
   openShelf(name) {
     const store = createStore(`rangeclear-${name}`, name)
@@ -9,5 +11,21 @@ export const browserHost = {
       delete: (key) => del(key, store),
       keys: () => keys(store),
     }
+  },
+
+  /** Opens the browser's file chooser. Resolves to nothing when it is cancelled. */
+  async chooseFile(type = '*/*') {
+    const input = createElement('input', { type: 'file', accept: String(type), hidden: true })
+    document.body.append(input)
+    await new Promise((close) => Object.assign(input, { onchange: close, oncancel: close }).click())
+    input.remove()
+    const [file] = input.files
+    return file && { name: file.name, content: new Uint8Array(await file.arrayBuffer()) }
+  },
+
+  receiveFile({ name, mimeType, content }) {
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }))
+    createElement('a', { href, download: name }).click()
+    URL.revokeObjectURL(href)
   },
 }
