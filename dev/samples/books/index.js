@@ -1,0 +1,2 @@
+export { buildPdf, buildScan } from './buildPdf'
+export { buildRulebook, SAMPLE_BOOKS } from './buildRulebook'
