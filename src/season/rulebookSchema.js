@@ -1,6 +1,10 @@
 import Joi from 'joi'
 import { choiceField, idField, momentField, optional, textField } from './validation'
 
+export const LARGEST_PDF_MEGABYTES = 100
+export const LARGEST_PDF_BYTES = LARGEST_PDF_MEGABYTES * 2 ** 20
+export const LONGEST_SEARCH = 200
+
 export const rulebookInputSchema = Joi.object({
   title: textField(200).required(),
   discipline: textField(80).required(),
@@ -15,5 +19,5 @@ export const rulebookSchema = rulebookInputSchema.keys({
   lastPage: Joi.number().integer().min(1).default(1),
   addedAt: momentField.required(),
   starredRules: Joi.array().items(textField(80)).default([]),
-  recentSearches: Joi.array().items(textField(200)).default([]),
+  recentSearches: Joi.array().items(textField(LONGEST_SEARCH)).default([]),
 })
