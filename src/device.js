@@ -21,6 +21,8 @@ export const device = {
   print,
   calendar,
   netInfo,
+  // React Native keeps replies in an HTTP cache, and would show an old match list.
+  requestHeaders: { 'Cache-Control': 'no-cache, no-store' },
   blobUtil,
   keepAwake,
   linking: Linking,

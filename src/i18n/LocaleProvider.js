@@ -8,10 +8,13 @@ const FormatsContext = createContext()
 
 export const LocaleProvider = ({ chosenLanguage, children }) => {
   const phoneLocales = useLocales()
-  const [{ regionCode }] = phoneLocales
+  const [{ regionCode, decimalSeparator }] = phoneLocales
   const language = chosenLanguage ?? preferredLanguage(phoneLocales)
   const translator = useMemo(() => createTranslator(language), [language])
-  const formats = useMemo(() => createFormats(language, regionCode), [language, regionCode])
+  const formats = useMemo(
+    () => createFormats(language, regionCode, decimalSeparator),
+    [language, regionCode, decimalSeparator],
+  )
 
   return (
     <I18nextProvider i18n={translator}>

@@ -8,7 +8,7 @@ const EVERY_DIGIT = { maximumFractionDigits: 10, useGrouping: false }
 const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 }
 
 /** Words come from `language`. Order and separators come from the phone's region. */
-export function createFormats(language, regionCode) {
+export function createFormats(language, regionCode, decimalSeparator) {
   const locale = regionCode ? `${language}-${regionCode}` : language
   const numberFormats = new Map()
 
@@ -24,7 +24,7 @@ export function createFormats(language, regionCode) {
 
   return {
     locale,
-    decimalMark: number(0.5)[1],
+    region: { code: regionCode, decimalMark: decimalSeparator ?? '.' },
     dayFirst: !numericDate('2000-12-31').startsWith('12'),
     date,
     numericDate,
@@ -35,6 +35,10 @@ export function createFormats(language, regionCode) {
       return `${date(start, sameYear ? WEEKDAY_AND_DAY : FULL_DATE)} – ${date(end)}`
     },
     number,
+    fileSize: (bytes) =>
+      bytes < 2 ** 20
+        ? `${number(Math.ceil(bytes / 1024))} KB`
+        : `${number(bytes / 2 ** 20, { maximumFractionDigits: 1 })} MB`,
     editableNumber: (value) => number(value, EVERY_DIGIT),
     editableAmount: (value) => number(value, { ...EVERY_DIGIT, minimumFractionDigits: 2 }),
     money: (value, currency) => number(value, { ...TWO_DECIMALS, style: 'currency', currency }),

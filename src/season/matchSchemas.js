@@ -59,6 +59,8 @@ export const matchSchema = matchInputSchema.keys({
   // What the source last said, kept apart from the user's own edits.
   importedFrom: optional(Joi.object({ host: textField(260).required(), ...placeAndDates })),
   calendarEventIds: Joi.array().items(Joi.string()).empty(null).default([]),
+  // Where to look for those events once their ids mean nothing and the match has moved.
+  calendarDates: Joi.array().items(dateField).empty(null).default([]),
   createdAt: momentField.required(),
   updatedAt: momentField.required(),
 })

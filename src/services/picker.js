@@ -1,3 +1,5 @@
+import { deleteIfPresent } from './folders'
+
 export function createPicker({ documentPicker, fileSystem }) {
   let isOpen = false
 
@@ -10,6 +12,10 @@ export function createPicker({ documentPicker, fileSystem }) {
       try {
         const { assets } = await documentPicker.getDocumentAsync({ type })
         return assets ? { name: assets[0].name, file: new fileSystem.File(assets[0].uri) } : null
+      } catch (error) {
+        // A copy that fails, as on a full disk, leaves its first part behind.
+        deleteIfPresent(new fileSystem.Directory(fileSystem.Paths.cache, 'DocumentPicker'))
+        throw error
       } finally {
         isOpen = false
       }

@@ -39,6 +39,8 @@ export const darkColors = {
 
   appBar: primary(19),
   onAppBar: neutral(100),
+  highlight: amber(66),
+  onHighlight: neutral(8),
   warning: softened(amber),
   warningContainer: tinted(amber),
   onWarningContainer: amber(88),

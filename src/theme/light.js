@@ -35,6 +35,8 @@ export const lightColors = {
 
   appBar: primary(),
   onAppBar: white,
+  highlight: amber(76),
+  onHighlight: neutral(8),
   warning: amber(25),
   warningContainer: amber(91),
   onWarningContainer: amber(14),
