@@ -7,6 +7,7 @@ const ROOM_FOR_ERROR_TEXT = 64
 /** Scrolls, and keeps the focused field above the keyboard. */
 export const ScrollBody = ({ padded, children }) => (
   <KeyboardAwareScrollView
+    tabIndex={0}
     bottomOffset={ROOM_FOR_ERROR_TEXT}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[layout.scrollContent, padded && styles.padded]}
