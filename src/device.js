@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as netInfo from '@react-native-community/netinfo'
 import * as calendar from 'expo-calendar/legacy'
-import { getRandomValues, randomUUID } from 'expo-crypto'
+import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto'
 import * as documentPicker from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import * as keepAwake from 'expo-keep-awake'
@@ -29,6 +29,7 @@ export const device = {
   splashScreen,
   Pdf,
   getRandomValues,
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   newId: randomUUID,
   now: () => new Date(),
 }

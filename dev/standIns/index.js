@@ -1,7 +1,7 @@
 import { createCalendar } from './calendar'
 import { createDocumentPicker } from './documentPicker'
 import { createFileSystem } from './fileSystem'
-import { createKeyValueStorage } from './keyValueStorage'
+import { createKeyValueStorage, sha256 } from './keyValueStorage'
 import { createMemoryHost } from './memoryHost'
 import { createNetInfo } from './netInfo'
 import { createPrint } from './print'
@@ -36,6 +36,7 @@ export async function createStandInDevice({
     linking: createLinking(),
     splashScreen: createSplashScreen(),
     getRandomValues: (array) => crypto.getRandomValues(array),
+    sha256,
     newId: () => crypto.randomUUID(),
     now: () => new Date(),
   }

@@ -27,4 +27,4 @@ export const DatePickerDialog = ({ date, onPick, ...frame }) => {
   )
 }
 
-const styles = StyleSheet.create({ calendar: { height: 430, flexShrink: 1 } })
+const styles = StyleSheet.create({ calendar: { height: 430, flexShrink: 1, marginHorizontal: 6 } })

@@ -1,0 +1,8 @@
+const { name, slug } = require('../app.config')
+
+module.exports = {
+  name,
+  slug,
+  platforms: ['web'],
+  web: { favicon: require.resolve('../assets/favicon.png') },
+}
