@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
+import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
 import { rulebookDeleted, tablesReplaced } from './actions'
 
 const adapter = createEntityAdapter()
@@ -26,4 +26,8 @@ export const { rulebookAdded, rulebookChanged, starToggled } = rulebooksSlice.ac
 
 export const { selectAll: selectRulebooks, selectById: selectRulebook } = adapter.getSelectors(
   (state) => state.rulebooks,
+)
+
+export const selectRulebooksByTitle = createSelector([selectRulebooks], (rulebooks) =>
+  [...rulebooks].sort((a, b) => a.title.localeCompare(b.title)),
 )

@@ -18,6 +18,10 @@ export const rulebookSchema = rulebookInputSchema.keys({
   sizeBytes: Joi.number().integer().min(0).required(),
   lastPage: Joi.number().integer().min(1).default(1),
   addedAt: momentField.required(),
+  // What the catalogue said, kept apart from the user's own edits.
+  downloadedFrom: optional(
+    Joi.object({ url: textField(2000).required(), version: optional(textField(80)) }),
+  ),
   starredRules: Joi.array().items(textField(80)).default([]),
   recentSearches: Joi.array().items(textField(LONGEST_SEARCH)).default([]),
 })

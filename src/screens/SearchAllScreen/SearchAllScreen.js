@@ -1,1 +1,50 @@
-export const SearchAllScreen = () => null
+import { useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { Notice, Screen, SearchBox } from '../../components'
+import { IndexProgress } from '../../components/IndexProgress'
+import { WaitLine } from '../../components/WaitLine'
+import { useProblemText } from '../../i18n'
+import { selectRulebook } from '../../redux'
+import { LONGEST_SEARCH } from '../../season/rulebookSchema'
+import { GUTTER, layout } from '../../theme'
+import { HitsByBook } from './HitsByBook'
+import { useAllTexts } from './useAllTexts'
+
+export const SearchAllScreen = ({ navigation }) => {
+  const { t } = useTranslation()
+  const problemText = useProblemText()
+  const { books, progress, problem } = useAllTexts()
+  const title = useSelector((state) => selectRulebook(state, progress?.id)?.title)
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed.trim())
+
+  return (
+    <Screen back title={t('searchAll.heading')}>
+      <View style={[layout.column, styles.top]}>
+        <SearchBox
+          autoFocus
+          label={t('searchAll.title')}
+          maxLength={LONGEST_SEARCH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+        {progress && (
+          <IndexProgress
+            title={t('searchAll.preparing', { title })}
+            onCancel={navigation.goBack}
+            {...progress}
+          />
+        )}
+        {problem && <Notice kind="error" text={problemText(problem)} />}
+        {!(books ?? progress ?? problem) && <WaitLine text={t('viewer.preparing')} />}
+      </View>
+      {books && <HitsByBook key={query} books={books} query={query} />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: GUTTER },
+})

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native'
+import { TouchableRipple, useTheme } from 'react-native-paper'
+import { Caption, Glyph } from '../../components'
+import { BookWords } from '../../components/bookWords'
+import { GUTTER, layout, TOUCH_SIZE } from '../../theme'
+
+/** Another rule than the one being read: its number and words, as a way to it. */
+export const RuleRow = ({ rule: { number, section, text }, icon, onPress, ...words }) => {
+  const { colors } = useTheme()
+  return (
+    <TouchableRipple role="button" onPress={onPress}>
+      <View style={styles.row}>
+        <View style={layout.row}>
+          {icon && <Glyph name={icon} size={18} color={colors.primary} />}
+          <Caption variant="titleSmall" tone="primary" style={layout.figure}>
+            {number}
+          </Caption>
+          <Caption numberOfLines={1} style={layout.fill}>
+            {section}
+          </Caption>
+        </View>
+        {text !== '' && <BookWords {...words}>{text}</BookWords>}
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    gap: 2,
+  },
+})
