@@ -11,9 +11,10 @@ export function createPreviewControls(device) {
     listeners.forEach((listener) => listener())
   }
 
-  /** Closes the app, does `work` on its device, and starts it again. */
-  async function restart(work) {
+  /** Kills the app, does `work` on its device, and starts it again. */
+  async function killAndStart(work) {
     setRun(null)
+    device.keyValueStorage.kill()
     try {
       await work?.()
     } finally {
@@ -21,10 +22,17 @@ export function createPreviewControls(device) {
     }
   }
 
+  /** The same, once the writes under way have landed. */
+  async function restart(work) {
+    await device.keyValueStorage.whenIdle()
+    await killAndStart(work)
+  }
+
   return {
     device,
+    killAndStart,
     restart,
-    loadTables: (tables) => restart(() => storeTables(device, tables)),
+    loadTables: (tables) => killAndStart(() => storeTables(device, tables)),
     getRun: () => currentRun,
     subscribe(listener) {
       listeners.add(listener)

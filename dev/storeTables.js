@@ -1,12 +1,11 @@
-import { createStore, tablesReplaced } from '../src/redux'
-import { createServices } from '../src/services'
+import { stateOf } from '../src/formats/tables'
+import { createStorage } from '../src/services/storage'
 
-/** Puts tables into a device's storage, as an earlier run of the app would have left them. */
+/** Ends any run of the app, and puts tables into the device's storage as a run would have left them. */
 export async function storeTables(device, tables) {
-  const { store, persistor } = createStore(createServices(device))
-  await new Promise((loaded) =>
-    persistor.subscribe(() => persistor.getState().bootstrapped && loaded()),
-  )
-  store.dispatch(tablesReplaced(tables))
-  await persistor.flush()
+  device.keyValueStorage.kill()
+  const storage = createStorage(device)
+  await storage.setItem('root', stateOf(tables))
+  // A write that failed must not be retried behind the next run's back.
+  device.keyValueStorage.kill()
 }

@@ -86,6 +86,18 @@ export function createKeyValueStorage({ platform, shelf }) {
     /** Ends the run of the app: the functions that it took at its start never answer again. */
     kill: () => void Object.assign(storage, startRun()),
 
+    async readAllRows() {
+      const keys = await shelf.keys()
+      return Promise.all(keys.sort().map(async (key) => [key, await shelf.get(key)]))
+    },
+
+    async damageLongestRow() {
+      const [[key, value]] = (await storage.readAllRows()).sort((a, b) => b[1].length - a[1].length)
+      await shelf.set(key, value.slice(1))
+    },
+
+    loseAllRows: async () => Promise.all((await shelf.keys()).map((key) => shelf.delete(key))),
+
     async whenIdle() {
       for (let quietTurns = 0; quietTurns < QUIET_TURNS; quietTurns++) {
         const { calls } = currentRun

@@ -21,21 +21,33 @@ const rootReducer = combineSlices(
   todaySlice,
 )
 
+// The engine takes and gives objects. With a timeout, a slow read would count as an empty one.
+const PERSISTENCE = {
+  key: 'root',
+  blacklist: ['today'],
+  serialize: false,
+  deserialize: false,
+  timeout: 0,
+}
+
 export function createStore(services, presetSettings) {
+  const firstSettings = { ...DEFAULT_SETTINGS, ...presetSettings }
+  let onRehydrated
+  const extraArgument = {
+    ...services,
+    firstSettings,
+    rehydrated: new Promise((resolve) => (onRehydrated = resolve)),
+    flush: () => persistor.flush(),
+  }
+
   const store = configureStore({
-    reducer: persistReducer(
-      { key: 'root', storage: services.storage, blacklist: ['today'], timeout: 0 },
-      rootReducer,
-    ),
-    preloadedState: { settings: { ...DEFAULT_SETTINGS, ...presetSettings } },
+    reducer: persistReducer({ ...PERSISTENCE, storage: services.storage }, rootReducer),
+    preloadedState: { settings: firstSettings },
     // The two development checks walk the whole state on every action.
     middleware: (defaults) =>
-      defaults({
-        thunk: { extraArgument: services },
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
   })
   store.dispatch(readClock())
-  return { store, persistor: persistStore(store) }
+  const persistor = persistStore(store, null, onRehydrated)
+  return { store, persistor }
 }

@@ -1,0 +1,56 @@
+import { DateTime } from 'luxon'
+import { BACKUP_APP_NAME } from '../../formats/backupWriter'
+import { Refusal } from '../../season'
+import { cacheFolder, deleteIfPresent } from '../folders'
+import { readBackupFile, writeBackupFile } from './backupFiles'
+import { createSafetyCopies } from './safetyCopies'
+
+const LIMIT_MB = 50
+const isTooLarge = (file) => file.size > LIMIT_MB * 1024 * 1024
+
+export function createBackups(device, { picker, sharing }) {
+  const { File } = device.fileSystem
+  let lastTurn = Promise.resolve()
+
+  return {
+    safetyCopies: createSafetyCopies(device),
+
+    /** Runs one task at a time, so that no copy is half written while the data is replaced. */
+    inTurn(task) {
+      const turn = lastTurn.then(task)
+      lastTurn = turn.catch(() => {})
+      return turn
+    },
+
+    async share(tables, moment) {
+      const file = new File(cacheFolder(device, 'exports'), 'backup.part')
+      await writeBackupFile(file, tables, moment)
+      const cannotComeBack = isTooLarge(file)
+      const stamp = DateTime.fromJSDate(moment).toISO().slice(0, 19).replace('T', ' ')
+      await sharing.shareFile(`${BACKUP_APP_NAME} ${stamp.replaceAll(':', '')}`, 'json', file)
+      if (cannotComeBack) throw new Refusal('backupOutgrewImport', { limit: LIMIT_MB })
+    },
+
+    /** Gives `{ uri, name }`, or null when nothing was picked. */
+    async pick() {
+      // Android often types a .json file as octet-stream.
+      const picked = await picker.pickFile('*/*')
+      return picked && { uri: picked.file.uri, name: picked.name }
+    },
+
+    /** Reads and checks a safety copy, or what `pick` gave. */
+    async read({ uri, kind: isSafetyCopy }, pace) {
+      const file = new File(uri)
+      if (isSafetyCopy) return readBackupFile(file, device.newId, pace)
+      try {
+        if (isTooLarge(file)) throw new Refusal('backupTooLarge', { limit: LIMIT_MB })
+        const backup = await readBackupFile(file, device.newId, pace)
+        // The id means another calendar on another phone.
+        backup.tables.settings.defaultCalendarId = null
+        return backup
+      } finally {
+        deleteIfPresent(file)
+      }
+    },
+  }
+}

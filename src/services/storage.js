@@ -1,3 +1,0 @@
-export function createStorage(device) {
-  return device.keyValueStorage
-}
