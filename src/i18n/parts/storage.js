@@ -1,3 +1,226 @@
-export const en = {}
+export const en = {
+  storage: {
+    loading: 'Opening your data',
+    unsaved:
+      'Your latest changes are not saved yet. Keep the app open and check that the phone has free space.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    heading: 'This screen could not be shown',
+    text: 'Your saved data is safe. Try again, and export a backup if it keeps happening.',
+  },
+  recovery: {
+    title: 'Recover your data',
+    heading: 'Your data could not be opened',
+    stillFailing: 'Your data still cannot be opened.',
+    copies: 'Restore a safety copy',
+    noCopies: 'There is no safety copy on this phone.',
+    otherWays: 'Other ways',
+    importHint: 'From a file that you exported earlier',
+    startEmpty: 'Start empty',
+    startEmptyHint: 'Gives up the data that cannot be opened',
+    startEmptyTitle: 'Start without your data?',
+    startEmptyText:
+      'The data that cannot be opened is erased. Safety copies stay, and you can still restore one in Settings.',
+  },
+  backup: {
+    export: 'Export backup',
+    lastExport: 'Last export: {{moment}}',
+    neverExported: 'You have not exported a backup yet.',
+    import: 'Import backup',
+    importHint: 'Replaces your data, after a preview',
+    madeAt: 'Made on {{moment}}',
+    checking: 'Checking the backup …',
+    replacing: 'Replacing your data …',
+    now: 'Now',
+    inBackup: 'Backup',
+    contents: {
+      points: 'RO points',
+      matches: 'Matches',
+      matchDays: 'Match days',
+      teamMembers: 'Team members',
+      notes: 'Notes',
+      financeEntries: 'Finance entries',
+      rulebooks: 'Rulebooks',
+      settings: 'Settings',
+    },
+    lostMatches_one: 'One of your matches is not in this backup and will be removed.',
+    lostMatches_other: '{{number}} of your matches are not in this backup and will be removed.',
+    replacesAll: 'This replaces all data and settings in the app.',
+    canUndo: 'What you have now is kept as a safety copy, which you can restore in Settings.',
+    noPdfs: 'A backup holds no PDFs. Those on this phone stay; add the others again.',
+    replace: 'Replace data',
+    imported: 'Backup imported',
+    restored: 'Safety copy restored',
+    refused: 'This file cannot be imported',
+    row: 'row {{row}}',
+    namedRow: 'row {{row}} ({{name}})',
+    field: 'field “{{field}}”',
+    nothingChanged: 'Your data has not been changed.',
+    pickAnother: 'Choose a file',
+  },
+  safetyCopies: {
+    title: 'Safety copies',
+    description: 'Undo an import, or go back to an earlier day',
+    hint: 'Choose a copy to see what it holds. Copies stay on this phone, so export a backup too.',
+    none: 'There is no copy yet. Once you have a match or a rulebook, the app keeps one for each of the last three days you used it, and one from before an import.',
+    restore: 'Restore safety copy',
+    kinds: { daily: 'Daily copy', replaced: 'Before data was replaced' },
+    matches_one: '1 match',
+    matches_other: '{{number}} matches',
+    rulebooks_one: '1 rulebook',
+    rulebooks_other: '{{number}} rulebooks',
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    question: 'Delete all data?',
+    text: 'All matches, points, rulebooks, settings and safety copies are removed from this phone. This cannot be undone.',
+    whatStays: 'Events in your calendar stay, and so do backups that you saved elsewhere.',
+    done: 'All data deleted',
+  },
+  problems: {
+    storageUnreadable:
+      'The phone’s storage could not be read. Nothing has been overwritten. Try again, or restart the phone.',
+    storageDamaged:
+      'Part of the stored data is damaged. Nothing has been overwritten. A safety copy or a backup brings your data back.',
+    storageEmpty:
+      'The app’s storage is empty, although it held data. A safety copy brings it back.',
+    storageTooNew:
+      'It was saved by a newer version of RangeClear and has not been touched. Update the app to open it.',
+    safetyCopyFailed:
+      'Nothing was replaced, because no safety copy could be made. Free some space and try again.',
+    backupNotWritten: 'The backup could not be written. Free some space and try again.',
+    backupOutgrewImport:
+      'This backup is over {{limit}} MB, too large to import. Delete old matches and export again.',
+    backupTooLarge: 'It is larger than {{limit}} MB, the limit for a backup.',
+    backupUnreadable: 'It could not be read. Choose it again.',
+    backupNotText: 'It is not UTF-8 text. Choose the .json file as RangeClear exported it.',
+    backupEmpty: 'It is empty. Copy or export the backup again.',
+    backupCutOff: 'It is cut off or damaged. Copy or export the backup again.',
+    backupForeign: 'It is not a RangeClear backup. Choose a .json file that the app exported.',
+    backupNoVersion: 'Its version number is missing or not valid.',
+    backupTooNew: 'It comes from a newer version of RangeClear. Update the app first.',
+    backupTableMissing: 'This table is missing from the file.',
+    backupDuplicateId: 'An earlier row has the same id.',
+    backupNoSuchMatch: 'It refers to a match that is not in the file.',
+    backupNoSuchRulebook: 'It refers to a rulebook that is not in the file.',
+    backupDayOutside: 'This day lies outside the dates of its match.',
+    backupDayTwice: 'Its match already has this day.',
+  },
+}
 
-export const de = {}
+export const de = {
+  storage: {
+    loading: 'Daten werden geöffnet',
+    unsaved:
+      'Deine letzten Änderungen sind noch nicht gespeichert. Lass die App offen und prüfe, ob Speicherplatz frei ist.',
+  },
+  crash: {
+    title: 'Etwas ging schief',
+    heading: 'Diese Ansicht lässt sich nicht anzeigen',
+    text: 'Deine gespeicherten Daten sind sicher. Versuch es noch einmal und exportiere eine Sicherung, falls es wieder passiert.',
+  },
+  recovery: {
+    title: 'Daten wiederherstellen',
+    heading: 'Deine Daten ließen sich nicht öffnen',
+    stillFailing: 'Deine Daten lassen sich noch immer nicht öffnen.',
+    copies: 'Sicherheitskopie wiederherstellen',
+    noCopies: 'Auf diesem Handy gibt es keine Sicherheitskopie.',
+    otherWays: 'Andere Wege',
+    importHint: 'Aus einer Datei, die du exportiert hast',
+    startEmpty: 'Leer beginnen',
+    startEmptyHint: 'Gibt die Daten auf, die sich nicht öffnen lassen',
+    startEmptyTitle: 'Ohne deine Daten beginnen?',
+    startEmptyText:
+      'Die Daten, die sich nicht öffnen lassen, werden gelöscht. Sicherheitskopien bleiben, und du kannst sie in den Einstellungen wiederherstellen.',
+  },
+  backup: {
+    export: 'Sicherung exportieren',
+    lastExport: 'Letzter Export: {{moment}}',
+    neverExported: 'Du hast noch keine Sicherung exportiert.',
+    import: 'Sicherung importieren',
+    importHint: 'Ersetzt deine Daten nach einer Vorschau',
+    madeAt: 'Erstellt am {{moment}}',
+    checking: 'Sicherung wird geprüft …',
+    replacing: 'Daten werden ersetzt …',
+    now: 'Jetzt',
+    inBackup: 'Sicherung',
+    contents: {
+      points: 'RO-Punkte',
+      matches: 'Matches',
+      matchDays: 'Matchtage',
+      teamMembers: 'Teammitglieder',
+      notes: 'Notizen',
+      financeEntries: 'Finanzeinträge',
+      rulebooks: 'Regelwerke',
+      settings: 'Einstellungen',
+    },
+    lostMatches_one: 'Eines deiner Matches fehlt in dieser Sicherung und wird entfernt.',
+    lostMatches_other: '{{number}} deiner Matches fehlen in dieser Sicherung und werden entfernt.',
+    replacesAll: 'Alle Daten und Einstellungen in der App werden ersetzt.',
+    canUndo: 'Dein jetziger Stand bleibt als Sicherheitskopie in den Einstellungen.',
+    noPdfs: 'Eine Sicherung enthält keine PDFs. Vorhandene bleiben, fehlende fügst du neu hinzu.',
+    replace: 'Daten ersetzen',
+    imported: 'Sicherung importiert',
+    restored: 'Sicherheitskopie wiederhergestellt',
+    refused: 'Diese Datei lässt sich nicht importieren',
+    row: 'Eintrag {{row}}',
+    namedRow: 'Eintrag {{row}} ({{name}})',
+    field: 'Feld „{{field}}“',
+    nothingChanged: 'Deine Daten wurden nicht verändert.',
+    pickAnother: 'Datei wählen',
+  },
+  safetyCopies: {
+    title: 'Sicherheitskopien',
+    description: 'Import zurücknehmen oder zu einem früheren Tag zurückkehren',
+    hint: 'Wähle eine Kopie, um ihren Inhalt zu sehen. Kopien liegen nur auf diesem Handy, exportiere also auch eine Sicherung.',
+    none: 'Es gibt noch keine Kopie. Sobald du ein Match oder Regelwerk hast, behält die App je eine von den letzten drei Tagen, an denen du sie benutzt hast, und eine von vor einem Import.',
+    restore: 'Kopie wiederherstellen',
+    kinds: { daily: 'Tägliche Kopie', replaced: 'Vor dem Ersetzen der Daten' },
+    matches_one: '1 Match',
+    matches_other: '{{number}} Matches',
+    rulebooks_one: '1 Regelwerk',
+    rulebooks_other: '{{number}} Regelwerke',
+  },
+  deleteAll: {
+    title: 'Alle Daten löschen',
+    question: 'Alle Daten löschen?',
+    text: 'Alle Matches, Punkte, Regelwerke, Einstellungen und Sicherheitskopien werden von diesem Handy entfernt. Das lässt sich nicht rückgängig machen.',
+    whatStays: 'Termine in deinem Kalender bleiben, ebenso anderswo gespeicherte Sicherungen.',
+    done: 'Alle Daten gelöscht',
+  },
+  problems: {
+    storageUnreadable:
+      'Der Speicher des Handys war nicht lesbar. Nichts wurde überschrieben. Versuch es noch einmal oder starte das Handy neu.',
+    storageDamaged:
+      'Ein Teil der gespeicherten Daten ist beschädigt. Nichts wurde überschrieben. Eine Sicherheitskopie oder Sicherung bringt deine Daten zurück.',
+    storageEmpty:
+      'Der Speicher der App ist leer, obwohl er Daten enthielt. Eine Sicherheitskopie bringt sie zurück.',
+    storageTooNew:
+      'Sie stammen von einer neueren Version von RangeClear und bleiben unberührt. Aktualisiere die App, um sie zu öffnen.',
+    safetyCopyFailed:
+      'Nichts wurde ersetzt, weil keine Sicherheitskopie möglich war. Gib Speicherplatz frei und versuch es noch einmal.',
+    backupNotWritten:
+      'Die Sicherung ließ sich nicht schreiben. Gib Speicherplatz frei und versuch es noch einmal.',
+    backupOutgrewImport:
+      'Diese Sicherung hat über {{limit}} MB und ist zu groß für einen Import. Lösche alte Matches und exportiere erneut.',
+    backupTooLarge: 'Sie ist größer als {{limit}} MB, die Grenze für eine Sicherung.',
+    backupUnreadable: 'Sie ließ sich nicht lesen. Wähle sie noch einmal.',
+    backupNotText:
+      'Sie ist kein UTF-8-Text. Wähle die .json-Datei, wie RangeClear sie exportiert hat.',
+    backupEmpty: 'Sie ist leer. Kopiere oder exportiere die Sicherung noch einmal.',
+    backupCutOff:
+      'Sie ist abgeschnitten oder beschädigt. Kopiere oder exportiere die Sicherung noch einmal.',
+    backupForeign:
+      'Sie ist keine Sicherung von RangeClear. Wähle eine .json-Datei, die die App exportiert hat.',
+    backupNoVersion: 'Ihre Versionsnummer fehlt oder ist ungültig.',
+    backupTooNew:
+      'Sie stammt von einer neueren Version von RangeClear. Aktualisiere zuerst die App.',
+    backupTableMissing: 'Diese Tabelle fehlt in der Datei.',
+    backupDuplicateId: 'Ein früherer Eintrag hat dieselbe ID.',
+    backupNoSuchMatch: 'Es verweist auf ein Match, das nicht in der Datei steht.',
+    backupNoSuchRulebook: 'Es verweist auf ein Regelwerk, das nicht in der Datei steht.',
+    backupDayOutside: 'Dieser Tag liegt außerhalb des Zeitraums seines Matches.',
+    backupDayTwice: 'Das Match hat diesen Tag schon.',
+  },
+}
