@@ -1,6 +1,51 @@
-import { optional, textField } from './validation'
+import Joi from 'joi'
+import { rateField } from './mileage'
+import { readNumber } from './typedNumbers'
+import { checkTyped, optional, pointsField, rule, textField } from './validation'
 
-export const officerSettingFields = {
+const MAX_TARGET_POINTS = 999
+
+const targetField = pointsField(MAX_TARGET_POINTS)
+
+/** A target that must not exceed the sibling field `totalKey`. */
+function createNationalTargetField(totalKey) {
+  return targetField.custom(
+    rule((national, targets) => national > targets[totalKey] && { code: 'nationalAboveTotal' }),
+  )
+}
+
+// The defaults are the German federation's requirements for an active Range Officer.
+const targetsSchema = Joi.object({
+  yearTotal: targetField.default(5),
+  yearNational: createNationalTargetField('yearTotal').default(3),
+  windowTotal: targetField.default(20),
+  windowNational: createNationalTargetField('windowTotal').default(12),
+})
+
+const identityFields = {
   officerName: optional(textField(80)),
   licenceNumber: optional(textField(40)),
+}
+
+export const officerSettingFields = {
+  ...identityFields,
+  standingEnabled: Joi.boolean().default(true),
+  standingTargets: targetsSchema.default(),
+}
+
+export function checkTargetsForm(formValues) {
+  return checkTyped(targetsSchema, formValues, {
+    yearTotal: readNumber,
+    yearNational: readNumber,
+    windowTotal: readNumber,
+    windowNational: readNumber,
+  })
+}
+
+export function checkIdentityForm(formValues) {
+  return checkTyped(Joi.object(identityFields), formValues)
+}
+
+export function checkMileageRateForm(formValues) {
+  return checkTyped(Joi.object({ mileageRate: rateField }), formValues, { mileageRate: readNumber })
 }
