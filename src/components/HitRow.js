@@ -6,12 +6,12 @@ import { GUTTER, layout } from '../theme'
 import { BookWords, Excerpt } from './bookWords'
 import { Caption } from './Caption'
 
-/** A hit with its rule, section and page. The rule that was asked for by number is spelt out. */
+/** A hit with its rule, section and page. With `hit.isRule` it shows the rule's text. */
 export const HitRow = ({ text, hit, isCurrent, onPress }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { snippet, rule, section } = useMemo(() => text.describe(hit), [text, hit])
-  const ruleText = hit.isRule && text.rule(rule.key).text
+  const { snippet, rule, section } = useMemo(() => text.describeHit(hit), [text, hit])
+  const ruleText = hit.isRule && text.getRule(rule.key).text
 
   return (
     <>

@@ -8,46 +8,46 @@ import { useServices } from './services'
 import { WaitLine } from './WaitLine'
 
 /**
- * `pickPdf(onStaged)` has the user choose a PDF, checks it and hands on `{ name, file }`.
- * Render `pickerDialog`, which shows the wait and any refusal.
+ * `pickPdf(onStaged)` opens the picker, validates the file and calls `onStaged({ name, file })`.
+ * The caller renders `pickerDialog`, which shows the progress and any error.
  */
 export function usePdfPicker() {
   const { t } = useTranslation()
-  const problemText = useProblemText()
+  const formatError = useProblemText()
   const { rulebookFiles } = useServices()
-  const [pickerDialog, show] = useState(null)
-  const close = () => show(null)
+  const [pickerDialog, setPickerDialog] = useState(null)
+  const closeDialog = () => setPickerDialog(null)
 
   async function pickPdf(onStaged) {
     let isCancelled = false
 
-    function cancel() {
+    function cancelValidation() {
       isCancelled = true
-      close()
+      closeDialog()
     }
 
     try {
-      const staged = await rulebookFiles.pick((name) =>
-        show(
-          <DialogFrame title={name} onClose={cancel}>
+      const stagedPdf = await rulebookFiles.pickPdf((name) =>
+        setPickerDialog(
+          <DialogFrame title={name} onClose={cancelValidation}>
             <WaitLine text={t('rulebooks.checking')} />
           </DialogFrame>,
         ),
       )
-      if (!staged) return
-      if (isCancelled) return rulebookFiles.discard(staged.file)
-      close()
-      await onStaged(staged)
+      if (!stagedPdf) return
+      if (isCancelled) return rulebookFiles.discardStagedPdf(stagedPdf.file)
+      closeDialog()
+      await onStaged(stagedPdf)
     } catch (error) {
       if (isCancelled) return
-      show(
+      setPickerDialog(
         <ConfirmDialog
           title={t('rulebooks.refused')}
-          text={problemText(problemOf(error))}
+          text={formatError(problemOf(error))}
           closeLabel={t('common.close')}
           confirmLabel={t('rulebooks.chooseAgain')}
           onConfirm={() => pickPdf(onStaged)}
-          onClose={close}
+          onClose={closeDialog}
         />,
       )
     }

@@ -2,15 +2,15 @@ import { checkRow, Refusal, rulebookSchema } from '../season'
 import { rulebookDeleted } from './actions'
 import { rulebookAdded, rulebookChanged } from './RulebooksSlice'
 
-/** Enters a PDF that is already stored, given as `{ id, sizeBytes }`. Returns the id. */
-export const enterRulebook =
-  (stored, details) =>
+/** Adds the row for `storedPdf`, which is `{ id, sizeBytes }`. Returns the id. */
+export const registerRulebook =
+  (storedPdf, details) =>
   (dispatch, _, { now }) => {
     const { value: rulebook, problems } = checkRow(rulebookSchema, {
       source: 'User',
       ...details,
-      ...stored,
-      fileUri: `${stored.id}.pdf`,
+      ...storedPdf,
+      fileUri: `${storedPdf.id}.pdf`,
       addedAt: now().toISOString(),
     })
     if (problems) throw new Refusal('invalid', { problems })
@@ -18,30 +18,30 @@ export const enterRulebook =
     return rulebook.id
   }
 
-/** Stores a staged file as a new rulebook. Resolves to its id. */
+/** Stores the staged `file` as a new rulebook. Resolves to its id. */
 export const addRulebook =
   (file, details) =>
   async (dispatch, _, { newId, rulebookFiles }) => {
-    const stored = await rulebookFiles.store(file, newId())
+    const storedPdf = await rulebookFiles.storePdf(file, newId())
     try {
-      return dispatch(enterRulebook(stored, details))
+      return dispatch(registerRulebook(storedPdf, details))
     } catch (error) {
-      await rulebookFiles.remove(stored.id)
+      await rulebookFiles.deletePdf(storedPdf.id)
       throw error
     }
   }
 
-/** Gives an entry a staged file. Its links, stars and last page stay. */
+/** Stores the staged `file` for the rulebook `id`, which keeps its links, stars and last page. */
 export const attachRulebookFile =
   (id, file) =>
   async (dispatch, _, { rulebookFiles }) => {
-    const { sizeBytes } = await rulebookFiles.store(file, id)
+    const { sizeBytes } = await rulebookFiles.storePdf(file, id)
     dispatch(rulebookChanged({ id, changes: { sizeBytes } }))
   }
 
 export const deleteRulebook =
   (id) =>
   async (dispatch, _, { rulebookFiles }) => {
-    await rulebookFiles.remove(id)
+    await rulebookFiles.deletePdf(id)
     dispatch(rulebookDeleted(id))
   }

@@ -1,25 +1,25 @@
 import { unreadable } from './problems'
 import { LONGEST_SEARCH } from './rulebookSchema'
 
-const MOST_RECENT_SEARCHES = 8
+const MAX_RECENT_SEARCHES = 8
 
-/** iOS hands over a name with each umlaut as two characters. */
-export function titleFromFileName(name) {
-  return name
+/** On iOS, `fileName` is in NFD, with each umlaut as two code points. */
+export function deriveTitle(fileName) {
+  return fileName
     .normalize('NFC')
     .replace(/\.pdf$/i, '')
     .trim()
 }
 
-/** Puts the query first. The same words in another letter case are the same search. */
-export function withRecentSearch(searches, query) {
+/** Returns `searches` with `query` first, and without its case-insensitive duplicate. */
+export function addRecentSearch(searches, query) {
   const latest = [...query.trim().replace(/\s+/g, ' ')].slice(0, LONGEST_SEARCH).join('')
   if (!latest) return searches
   const others = searches.filter((search) => search.toLowerCase() !== latest.toLowerCase())
-  return [latest, ...others].slice(0, MOST_RECENT_SEARCHES)
+  return [latest, ...others].slice(0, MAX_RECENT_SEARCHES)
 }
 
-export function readPageNumber(text, pageCount) {
+export function parsePageNumber(text, pageCount) {
   const page = Number(/^\s*(\d+)\.?\s*$/.exec(text)?.[1])
   return page >= 1 && page <= pageCount ? { value: page } : unreadable('noSuchPage', { pageCount })
 }

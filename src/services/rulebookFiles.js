@@ -2,11 +2,12 @@ import { Refusal } from '../season'
 import { LARGEST_PDF_BYTES, LARGEST_PDF_MEGABYTES } from '../season/rulebookSchema'
 import { cacheFolder, deleteIfPresent, privateFolder } from './folders'
 
-const FOLDER = 'rulebooks'
+const DIRECTORY_NAME = 'rulebooks'
 const HEADER_BYTES = 1024
+const READ_ONLY = 'r'
 
 function hasPdfHeader(file) {
-  const handle = file.open()
+  const handle = file.open(READ_ONLY)
   try {
     return String.fromCharCode(...handle.readBytes(HEADER_BYTES)).includes('%PDF')
   } finally {
@@ -14,86 +15,91 @@ function hasPdfHeader(file) {
   }
 }
 
-/** A PDF is checked in a staging folder and only then moved to `<id>.pdf`, where it stays. */
+/** A PDF is validated in a staging directory and only then moved to `<id>.pdf`, where it stays. */
 export function createRulebookFiles(device, { picker, bookReader }) {
   const { Directory, File, Paths } = device.fileSystem
-  let isSwept = false
+  let isStagingCleared = false
 
-  const storedFile = async (id) => new File(await privateFolder(device, FOLDER), `${id}.pdf`)
-
-  function newStagingFile() {
-    const folder = cacheFolder(device, 'staging')
-    // Before its first use, the folder can only hold what an interrupted run left.
-    if (!isSwept) folder.list().forEach(deleteIfPresent)
-    isSwept = true
-    return new File(folder, `${device.newId()}.pdf`)
+  async function getStoredFile(id) {
+    return new File(await privateFolder(device, DIRECTORY_NAME), `${id}.pdf`)
   }
 
-  // Each platform words a full disk differently, so the free space decides.
-  function withCause(error) {
-    const isFull = !error.problem && Paths.availableDiskSpace < LARGEST_PDF_BYTES
-    return isFull ? new Refusal('noSpaceForPdf') : error
+  function createStagingFile() {
+    const directory = cacheFolder(device, 'staging')
+    // Before its first use, the directory can only hold what an interrupted run left.
+    if (!isStagingCleared) directory.list().forEach(deleteIfPresent)
+    isStagingCleared = true
+    return new File(directory, `${device.newId()}.pdf`)
   }
 
-  async function discardingOnFailure(file, work) {
+  // The error for a full disk differs by platform, so the free space decides.
+  function mapDiskError(error) {
+    const isDiskFull = !(error instanceof Refusal) && Paths.availableDiskSpace < LARGEST_PDF_BYTES
+    return isDiskFull ? new Refusal('noSpaceForPdf') : error
+  }
+
+  async function deleteOnFailure(file, operation) {
     try {
-      await work()
+      return await operation()
     } catch (error) {
-      const failure = withCause(error)
+      // Mapped first, because deleting `file` frees space.
+      const mappedError = mapDiskError(error)
       deleteIfPresent(file)
-      throw failure
+      throw mappedError
     }
   }
 
-  /** Lets `fill(file)` write a staging file, and gives that file once it has proved to be a PDF. */
-  async function stage(fill) {
-    const file = newStagingFile()
-    await discardingOnFailure(file, async () => {
-      await fill(file)
+  /** Calls `writeFile(file)` with a new staging file, and returns the file if it is a valid PDF. */
+  async function stagePdf(writeFile) {
+    const file = createStagingFile()
+    await deleteOnFailure(file, async () => {
+      await writeFile(file)
       if (file.size > LARGEST_PDF_BYTES) {
         throw new Refusal('pdfTooLarge', { limit: LARGEST_PDF_MEGABYTES })
       }
       if (!hasPdfHeader(file)) throw new Refusal('notAPdf')
-      await bookReader.check(file)
+      await bookReader.validatePdf(file)
     })
     return file
   }
 
   return {
-    stage,
-    discard: deleteIfPresent,
+    stagePdf,
+    discardStagedPdf: deleteIfPresent,
 
-    /** Gives `{ name, file }` with the file staged, or null. Checking starts with `onPicked`. */
-    async pick(onPicked) {
+    /** Returns `{ name, file }` with `file` staged, or null. `onPicked(name)` precedes validation. */
+    async pickPdf(onPicked) {
       const picked = await picker.pickFile('application/pdf').catch((error) => {
-        throw withCause(error)
+        throw mapDiskError(error)
       })
       if (!picked) return null
       onPicked?.(picked.name)
-      const moveInto = (file) => discardingOnFailure(picked.file, () => picked.file.move(file))
-      return { name: picked.name, file: await stage(moveInto) }
+      const file = await deleteOnFailure(picked.file, () =>
+        stagePdf((stagingFile) => picked.file.move(stagingFile)),
+      )
+      return { name: picked.name, file }
     },
 
-    /** Makes a staged file the PDF of the rulebook `id`. */
-    async store(file, id) {
+    /** Makes the staged `file` the PDF of the rulebook `id`, and starts indexing it. */
+    async storePdf(file, id) {
       const sizeBytes = file.size
-      await discardingOnFailure(file, async () => {
-        await bookReader.forget(id)
-        await file.move(await storedFile(id), { overwrite: true })
+      await deleteOnFailure(file, async () => {
+        await bookReader.deleteIndex(id)
+        await file.move(await getStoredFile(id), { overwrite: true })
       })
-      bookReader.prepare(id)
+      bookReader.prepareIndex(id)
       return { id, sizeBytes }
     },
 
-    async remove(id) {
-      await bookReader.forget(id)
-      deleteIfPresent(await storedFile(id))
+    async deletePdf(id) {
+      await bookReader.deleteIndex(id)
+      deleteIfPresent(await getStoredFile(id))
     },
 
-    /** `{ id, sizeBytes }` of each PDF on the disk, whether or not a rulebook refers to it. */
-    listStored() {
-      const folder = new Directory(Paths.document, FOLDER)
-      return (folder.exists ? folder.list() : [])
+    /** Returns `{ id, sizeBytes }` of each stored PDF, whether or not a rulebook refers to it. */
+    listStoredPdfs() {
+      const directory = new Directory(Paths.document, DIRECTORY_NAME)
+      return (directory.exists ? directory.list() : [])
         .filter(({ name }) => name.endsWith('.pdf'))
         .map(({ name, size }) => ({ id: name.replace('.pdf', ''), sizeBytes: size }))
     },

@@ -6,12 +6,12 @@ import { rulebookChanged, selectMatches } from '../../redux'
 import { attachRulebookFile, deleteRulebook } from '../../redux/rulebookThunks'
 import { joinPresent } from '../../text'
 import { RulebookDialog } from './RulebookDialog'
-import { useOutcome } from './useOutcome'
+import { useAnnounceResult } from './useAnnounceResult'
 
-const Deletion = ({ rulebook: { id, title }, onClose }) => {
+const DeletionDialog = ({ rulebook: { id, title }, onClose }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const tellOutcome = useOutcome()
+  const announceResult = useAnnounceResult()
   const count = useSelector(selectMatches).filter(({ rulebookId }) => rulebookId === id).length
 
   return (
@@ -23,25 +23,30 @@ const Deletion = ({ rulebook: { id, title }, onClose }) => {
         ' ',
       )}
       confirmLabel={t('common.delete')}
-      onConfirm={() => tellOutcome(dispatch(deleteRulebook(id)), t('rulebooks.deleted'))}
+      onConfirm={() => announceResult(dispatch(deleteRulebook(id)), t('rulebooks.deleted'))}
       onClose={onClose}
     />
   )
 }
 
 /** A row's menu and the dialogs that it leads to. `dialog` names the one that shows. */
-export const RulebookActions = ({ rulebook, isMissing, dialog, onShow }) => {
+export const RulebookActions = ({ rulebook, isMissing, dialog, onShow, onFileAttached }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { pickPdf, pickerDialog } = usePdfPicker()
   const { id } = rulebook
-  const close = () => onShow(null)
+  const closeDialog = () => onShow(null)
+
+  async function attachFile({ file }) {
+    await dispatch(attachRulebookFile(id, file))
+    onFileAttached()
+  }
 
   const items = [
     isMissing && {
       icon: 'file-plus-outline',
       title: t('rulebooks.attachFile'),
-      onPress: () => pickPdf(({ file }) => dispatch(attachRulebookFile(id, file))),
+      onPress: () => pickPdf(attachFile),
     },
     { icon: 'pencil-outline', title: t('rulebooks.rename'), onPress: () => onShow('rename') },
     {
@@ -54,16 +59,18 @@ export const RulebookActions = ({ rulebook, isMissing, dialog, onShow }) => {
 
   return (
     <>
-      {dialog === 'menu' && <MenuDialog title={rulebook.title} items={items} onClose={close} />}
+      {dialog === 'menu' && (
+        <MenuDialog title={rulebook.title} items={items} onClose={closeDialog} />
+      )}
       {dialog === 'rename' && (
         <RulebookDialog
           title={t('rulebooks.renameTitle')}
           rulebook={rulebook}
           onSave={(changes) => dispatch(rulebookChanged({ id, changes }))}
-          onClose={close}
+          onClose={closeDialog}
         />
       )}
-      {dialog === 'delete' && <Deletion rulebook={rulebook} onClose={close} />}
+      {dialog === 'delete' && <DeletionDialog rulebook={rulebook} onClose={closeDialog} />}
       {pickerDialog}
     </>
   )

@@ -11,7 +11,7 @@ import { RulebookActions } from './RulebookActions'
 
 const SOURCE_ICONS = { Federation: 'bank-outline', User: 'book-open-variant-outline' }
 
-export const RulebookRow = memo(function RulebookRow({ rulebook, isMissing }) {
+export const RulebookRow = memo(function RulebookRow({ rulebook, isMissing, onFileAttached }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const formats = useFormats()
@@ -19,9 +19,9 @@ export const RulebookRow = memo(function RulebookRow({ rulebook, isMissing }) {
   const [dialog, setDialog] = useState(null)
 
   const { id, title, discipline, version, source, sizeBytes } = rulebook
-  const fileFacts = [formats.fileSize(sizeBytes), t(`rulebooks.sources.${source}`)]
+  const fileDetails = [formats.fileSize(sizeBytes), t(`rulebooks.sources.${source}`)]
   const warning = isMissing && t('rulebooks.missing')
-  const [icon, ink, backgroundColor] = isMissing
+  const [icon, iconColor, backgroundColor] = isMissing
     ? ['file-alert-outline', colors.warning, colors.warningContainer]
     : [SOURCE_ICONS[source], colors.primary, colors.primaryContainer]
 
@@ -29,20 +29,20 @@ export const RulebookRow = memo(function RulebookRow({ rulebook, isMissing }) {
     <View style={styles.frame}>
       <TouchableRipple
         role="button"
-        aria-label={joinPresent([title, discipline, version, ...fileFacts, warning], ', ')}
+        aria-label={joinPresent([title, discipline, version, ...fileDetails, warning], ', ')}
         onPress={() => navigation.navigate('Viewer', { rulebookId: id })}
         onLongPress={() => setDialog('menu')}
       >
         <View style={styles.row}>
           <View style={[styles.cover, { backgroundColor }]}>
-            <Glyph name={icon} color={ink} />
+            <Glyph name={icon} color={iconColor} />
           </View>
           <View style={layout.fill}>
             <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <Caption numberOfLines={2}>{joinPresent([discipline, version])}</Caption>
-            <Caption>{joinPresent(fileFacts)}</Caption>
+            <Caption>{joinPresent(fileDetails)}</Caption>
             {warning && (
               <Caption variant="labelLarge" tone="warning">
                 {warning}
@@ -64,6 +64,7 @@ export const RulebookRow = memo(function RulebookRow({ rulebook, isMissing }) {
         isMissing={isMissing}
         dialog={dialog}
         onShow={setDialog}
+        onFileAttached={onFileAttached}
       />
     </View>
   )

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
@@ -13,28 +12,29 @@ import {
 import { usePdfPicker } from '../../components/usePdfPicker'
 import { selectRulebooksByTitle } from '../../redux/RulebooksSlice'
 import { addRulebook } from '../../redux/rulebookThunks'
-import { titleFromFileName } from '../../season/rulebookInput'
+import { deriveTitle } from '../../season/rulebookInput'
 import { RulebookDialog } from './RulebookDialog'
 import { RulebookRow } from './RulebookRow'
 import { UnlistedPdf } from './UnlistedPdf'
-import { useOutcome } from './useOutcome'
+import { useAnnounceResult } from './useAnnounceResult'
+import { useStoredPdfs } from './useStoredPdfs'
 
 export const RulebooksScreen = ({ navigation }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const tellOutcome = useOutcome()
+  const announceResult = useAnnounceResult()
   const { rulebookFiles } = useServices()
   const { pickPdf, pickerDialog } = usePdfPicker()
   const rulebooks = useSelector(selectRulebooksByTitle)
-  const [staged, setStaged] = useState(null)
+  const [stagedPdf, setStagedPdf] = useState(null)
+  const { storedPdfs, refreshPdfs } = useStoredPdfs()
+  const unlistedPdfs = storedPdfs.filter((pdf) => !rulebooks.some(({ id }) => id === pdf.id))
 
-  // Coming back to the tab renders it again, and so looks at the disk again.
-  useIsFocused()
-  const storedFiles = rulebookFiles.listStored()
-  const unlistedFiles = storedFiles.filter((file) => !rulebooks.some(({ id }) => id === file.id))
-
-  const add = { icon: 'plus', onPress: () => pickPdf(setStaged) }
-  const load = { icon: 'cloud-download-outline', onPress: () => navigation.navigate('Catalogue') }
+  const addProps = { icon: 'plus', onPress: () => pickPdf(setStagedPdf) }
+  const catalogueProps = {
+    icon: 'cloud-download-outline',
+    onPress: () => navigation.navigate('Catalogue'),
+  }
 
   const actions = (
     <>
@@ -45,8 +45,8 @@ export const RulebooksScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('SearchAll')}
         />
       )}
-      <ScreenAction label={t('rulebooks.load')} {...load} />
-      <ScreenAction label={t('rulebooks.add')} {...add} />
+      <ScreenAction label={t('rulebooks.load')} {...catalogueProps} />
+      <ScreenAction label={t('rulebooks.add')} {...addProps} />
     </>
   )
 
@@ -56,8 +56,8 @@ export const RulebooksScreen = ({ navigation }) => {
       title={t('rulebooks.emptyTitle')}
       text={t('rulebooks.emptyText')}
     >
-      <ActionButton mode="contained" label={t('rulebooks.chooseFile')} {...add} />
-      <ActionButton mode="outlined" label={t('rulebooks.pickFromCatalogue')} {...load} />
+      <ActionButton mode="contained" label={t('rulebooks.chooseFile')} {...addProps} />
+      <ActionButton mode="outlined" label={t('rulebooks.pickFromCatalogue')} {...catalogueProps} />
     </EmptyState>
   )
 
@@ -66,25 +66,29 @@ export const RulebooksScreen = ({ navigation }) => {
       <RowList
         data={rulebooks}
         renderItem={({ item }) => (
-          <RulebookRow rulebook={item} isMissing={!storedFiles.some(({ id }) => id === item.id)} />
+          <RulebookRow
+            rulebook={item}
+            isMissing={!storedPdfs.some(({ id }) => id === item.id)}
+            onFileAttached={refreshPdfs}
+          />
         )}
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           <>
-            {unlistedFiles.map((file) => (
-              <UnlistedPdf key={file.id} stored={file} />
+            {unlistedPdfs.map((pdf) => (
+              <UnlistedPdf key={pdf.id} storedPdf={pdf} onDeleted={refreshPdfs} />
             ))}
           </>
         }
       />
       {pickerDialog}
-      {staged && (
+      {stagedPdf && (
         <RulebookDialog
           title={t('rulebooks.newTitle')}
-          rulebook={{ title: titleFromFileName(staged.name) }}
-          onSave={(details) => tellOutcome(dispatch(addRulebook(staged.file, details)))}
-          onCancel={() => rulebookFiles.discard(staged.file)}
-          onClose={() => setStaged(null)}
+          rulebook={{ title: deriveTitle(stagedPdf.name) }}
+          onSave={(details) => announceResult(dispatch(addRulebook(stagedPdf.file, details)))}
+          onCancel={() => rulebookFiles.discardStagedPdf(stagedPdf.file)}
+          onClose={() => setStagedPdf(null)}
         />
       )}
     </Screen>

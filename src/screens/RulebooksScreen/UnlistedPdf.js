@@ -4,54 +4,47 @@ import { StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
 import { ActionButton, ConfirmDialog, Notice, useServices } from '../../components'
 import { useFormats } from '../../i18n'
-import { enterRulebook } from '../../redux/rulebookThunks'
+import { registerRulebook } from '../../redux/rulebookThunks'
 import { GUTTER } from '../../theme'
 import { RulebookDialog } from './RulebookDialog'
-import { useOutcome } from './useOutcome'
+import { useAnnounceResult } from './useAnnounceResult'
 
 /** Offers back a stored PDF that no rulebook refers to, as after importing an older backup. */
-export const UnlistedPdf = ({ stored }) => {
+export const UnlistedPdf = ({ storedPdf, onDeleted }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const tellOutcome = useOutcome()
+  const announceResult = useAnnounceResult()
   const { rulebookFiles } = useServices()
-  const size = useFormats().fileSize(stored.sizeBytes)
-  const [step, setStep] = useState('offered')
-  const close = () => setStep('offered')
-
-  async function remove() {
-    await rulebookFiles.remove(stored.id)
-    setStep('deleted')
-  }
-
-  if (step === 'deleted') return null
+  const size = useFormats().fileSize(storedPdf.sizeBytes)
+  const [dialog, setDialog] = useState(null)
+  const closeDialog = () => setDialog(null)
 
   return (
     <>
       <Notice text={t('rulebooks.unlisted.text', { size })} style={styles.notice}>
-        <ActionButton label={t('rulebooks.unlisted.delete')} onPress={() => setStep('deleting')} />
+        <ActionButton label={t('rulebooks.unlisted.delete')} onPress={() => setDialog('delete')} />
         <ActionButton
           mode="contained"
           label={t('rulebooks.unlisted.keep')}
-          onPress={() => setStep('naming')}
+          onPress={() => setDialog('add')}
         />
       </Notice>
-      {step === 'naming' && (
+      {dialog === 'add' && (
         <RulebookDialog
           title={t('rulebooks.newTitle')}
           rulebook={{ title: t('rulebooks.unlisted.title') }}
-          onSave={(details) => dispatch(enterRulebook(stored, details))}
-          onClose={close}
+          onSave={(details) => dispatch(registerRulebook(storedPdf, details))}
+          onClose={closeDialog}
         />
       )}
-      {step === 'deleting' && (
+      {dialog === 'delete' && (
         <ConfirmDialog
           danger
           title={t('rulebooks.unlisted.deleteTitle')}
           text={t('rulebooks.unlisted.deleteText')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => tellOutcome(remove())}
-          onClose={close}
+          onConfirm={() => announceResult(rulebookFiles.deletePdf(storedPdf.id).then(onDeleted))}
+          onClose={closeDialog}
         />
       )}
     </>

@@ -43,9 +43,9 @@ const BookHeading = ({ book }) => {
 export const HitsByBook = memo(function HitsByBook({ books, query }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const [unfoldedIds, setUnfoldedIds] = useState([])
-  const found = useMemo(() => searchBooks(books, query), [books, query])
-  const rows = useMemo(() => listResultRows(found, unfoldedIds), [found, unfoldedIds])
+  const [expandedIds, setExpandedIds] = useState([])
+  const results = useMemo(() => searchBooks(books, query), [books, query])
+  const rows = useMemo(() => listResultRows(results, expandedIds), [results, expandedIds])
 
   function renderRow({ item: { kind, book, index } }) {
     if (kind === 'heading') return <BookHeading book={book} />
@@ -54,13 +54,16 @@ export const HitsByBook = memo(function HitsByBook({ books, query }) {
         <ActionButton
           icon="chevron-down"
           label={t('searchAll.showAll', { number: book.hits.length })}
-          onPress={() => setUnfoldedIds([...unfoldedIds, book.id])}
+          onPress={() => setExpandedIds([...expandedIds, book.id])}
         />
       )
     }
-    const open = () =>
-      navigation.navigate('Viewer', { rulebookId: book.id, query, hitIndex: index })
-    return <HitRow text={book.text} hit={book.hits[index]} onPress={open} />
+    const openHit = () =>
+      navigation.navigate('Viewer', {
+        rulebookId: book.id,
+        initialSearch: { query, hitIndex: index },
+      })
+    return <HitRow text={book.text} hit={book.hits[index]} onPress={openHit} />
   }
 
   const emptyState = query ? (
@@ -79,7 +82,7 @@ export const HitsByBook = memo(function HitsByBook({ books, query }) {
       data={rows}
       renderItem={renderRow}
       ListEmptyComponent={emptyState}
-      ListHeaderComponent={<SkippedBooks books={books.filter(({ problem }) => problem)} />}
+      ListHeaderComponent={<SkippedBooks books={books.filter(({ error }) => error)} />}
     />
   )
 })

@@ -2,10 +2,9 @@ import { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Notice, Screen, SearchBox } from '../../components'
+import { Screen, SearchBox } from '../../components'
 import { IndexProgress } from '../../components/IndexProgress'
 import { WaitLine } from '../../components/WaitLine'
-import { useProblemText } from '../../i18n'
 import { selectRulebook } from '../../redux'
 import { LONGEST_SEARCH } from '../../season/rulebookSchema'
 import { GUTTER, layout } from '../../theme'
@@ -14,21 +13,21 @@ import { useAllTexts } from './useAllTexts'
 
 export const SearchAllScreen = ({ navigation }) => {
   const { t } = useTranslation()
-  const problemText = useProblemText()
-  const { books, progress, problem } = useAllTexts()
+  const { books, progress } = useAllTexts()
   const title = useSelector((state) => selectRulebook(state, progress?.id)?.title)
-  const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed.trim())
+  const [input, setInput] = useState('')
+  const query = useDeferredValue(input.trim())
 
   return (
     <Screen back title={t('searchAll.heading')}>
       <View style={[layout.column, styles.top]}>
         <SearchBox
           autoFocus
+          disableFullscreenUI
           label={t('searchAll.title')}
           maxLength={LONGEST_SEARCH}
-          value={typed}
-          onChangeText={setTyped}
+          value={input}
+          onChangeText={setInput}
         />
         {progress && (
           <IndexProgress
@@ -37,8 +36,7 @@ export const SearchAllScreen = ({ navigation }) => {
             {...progress}
           />
         )}
-        {problem && <Notice kind="error" text={problemText(problem)} />}
-        {!(books ?? progress ?? problem) && <WaitLine text={t('viewer.preparing')} />}
+        {!books && !progress && <WaitLine text={t('viewer.preparing')} />}
       </View>
       {books && <HitsByBook key={query} books={books} query={query} />}
     </Screen>

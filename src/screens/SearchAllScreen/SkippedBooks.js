@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Notice } from '../../components'
 import { selectRulebook } from '../../redux'
+import { problemOf } from '../../season'
 import { GUTTER } from '../../theme'
 
 const REASONS = { pdfMissing: 'missing', passwordNeeded: 'locked', pdfWithoutText: 'scanned' }
@@ -12,8 +13,8 @@ export const SkippedBooks = ({ books }) => {
   const { t } = useTranslation()
   const names = useSelector((state) =>
     books
-      .map(({ id, problem }) => {
-        const reason = t(`searchAll.reasons.${REASONS[problem.code] ?? 'damaged'}`)
+      .map(({ id, error }) => {
+        const reason = t(`searchAll.reasons.${REASONS[problemOf(error).code] ?? 'damaged'}`)
         return `${selectRulebook(state, id).title} (${reason})`
       })
       .join(', '),

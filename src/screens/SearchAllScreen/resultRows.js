@@ -1,9 +1,9 @@
 const HITS_SHOWN_AT_FIRST = 3
 
-/** The books with hits. Those that hold the very rule come before those that only mention it. */
+/** Returns the books with hits for `query`. Those that define the rule precede those that cite it. */
 export function searchBooks(books, query) {
   return books
-    .map((book) => ({ ...book, hits: book.text?.search(query) ?? [] }))
+    .map((book) => ({ ...book, hits: book.text?.findHits(query) ?? [] }))
     .filter(({ hits }) => hits.length > 0)
     .sort((a, b) => Boolean(b.hits[0].isRule) - Boolean(a.hits[0].isRule))
 }

@@ -5,49 +5,57 @@ import { useTheme } from 'react-native-paper'
 import { ActionButton, Caption, IconAction } from '../../components'
 import { Excerpt } from '../../components/bookWords'
 import { joinPresent } from '../../text'
-import { GUTTER, layout, RADIUS } from '../../theme'
+import { GUTTER, layout, RADIUS, TOUCH_SIZE } from '../../theme'
 import { CiteAction } from './CiteAction'
 import { StarAction } from './StarAction'
 import { WholeRule } from './WholeRule'
 
-/** The current hit at reading size: in its sentence, in its whole rule, or folded away. */
-export const HitCard = ({ rulebook, text, search, matchId, isWide }) => {
+/** The current hit at reading size: in its sentence, in its whole rule, or collapsed. */
+export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { hit, view, origin, setView } = search
+  const { hit, cardMode, origin, setCardMode } = search
 
   const { sentence, section, rule } = useMemo(() => {
-    const described = text.describe(hit)
-    return { ...described, rule: described.rule && text.rule(described.rule.key, hit) }
+    const description = text.describeHit(hit)
+    return { ...description, rule: description.rule && text.getRule(description.rule.key, hit) }
   }, [text, hit])
 
-  const page = t('viewer.page', { page: hit.page })
-  const fold = { label: t('viewer.showPage'), onPress: () => setView('folded') }
+  const pageLabel = t('viewer.page', { page: hit.page })
+  const showPageProps = {
+    icon: 'arrow-collapse-down',
+    label: t('viewer.showPage'),
+    onPress: () => setCardMode('collapsed'),
+  }
 
-  const actions = {
-    folded: <ActionButton icon="text" label={t('viewer.showText')} onPress={() => setView(null)} />,
+  const headerActions = {
+    collapsed: (
+      <ActionButton icon="text" label={t('viewer.showText')} onPress={() => setCardMode(null)} />
+    ),
     sentence: (
       <>
         {rule && (
           <ActionButton
             icon="arrow-expand"
             label={t('viewer.wholeRule')}
-            onPress={() => setView('rule')}
+            onPress={() => setCardMode('rule')}
           />
         )}
-        <IconAction icon="arrow-collapse-down" color={colors.primary} {...fold} />
+        <IconAction color={colors.primary} {...showPageProps} />
       </>
     ),
-    rule: rule && (
-      <>
-        <StarAction rulebook={rulebook} rule={rule} />
-        <ActionButton icon="arrow-collapse-down" {...fold} />
-      </>
+    rule: origin && (
+      <ActionButton
+        icon="arrow-u-left-top"
+        label={t('viewer.backTo', { number: origin.number })}
+        onPress={search.returnToOrigin}
+        style={styles.backButton}
+      />
     ),
   }
 
   return (
-    <View style={[styles.space, isWide && styles.beside]}>
+    <View style={[styles.overlay, isLandscape && styles.landscapeOverlay]}>
       <View
         role="region"
         aria-label={t('viewer.currentHit')}
@@ -65,24 +73,25 @@ export const HitCard = ({ rulebook, text, search, matchId, isWide }) => {
             numberOfLines={2}
             style={[layout.fill, layout.figure]}
           >
-            {rule?.number ?? page}
+            {rule?.number ?? pageLabel}
           </Caption>
-          {actions[view]}
+          {headerActions[cardMode]}
         </View>
-        {view !== 'folded' && (
+        {cardMode !== 'collapsed' && (
           <ScrollView
-            key={`${hit.start} ${view}`}
+            key={`${hit.start} ${cardMode}`}
             tabIndex={0}
-            style={styles.scroller}
+            persistentScrollbar
+            style={styles.scrollView}
             contentContainerStyle={styles.body}
           >
             {Boolean(section ?? rule) && (
               <Caption numberOfLines={2} style={layout.inset}>
-                {joinPresent([rule && page, section])}
+                {joinPresent([rule && pageLabel, section])}
               </Caption>
             )}
-            {view === 'rule' ? (
-              <WholeRule rule={rule} onOpen={(key) => search.openRule(text.rule(key), rule)} />
+            {cardMode === 'rule' ? (
+              <WholeRule rule={rule} onOpen={(key) => search.openRule(text.getRule(key), rule)} />
             ) : (
               <View style={styles.sentence}>
                 <Excerpt large excerpt={sentence} />
@@ -90,16 +99,12 @@ export const HitCard = ({ rulebook, text, search, matchId, isWide }) => {
             )}
           </ScrollView>
         )}
-        {view === 'rule' && (
-          <View style={[layout.wrap, styles.footer, { backgroundColor: colors.surfaceVariant }]}>
-            {origin && (
-              <ActionButton
-                icon="arrow-u-left-top"
-                label={t('viewer.backTo', { number: origin.number })}
-                onPress={search.goBack}
-              />
-            )}
+        {/* A long rule pushes the header out of the thumb's reach, so its actions are down here. */}
+        {cardMode === 'rule' && (
+          <View style={[styles.footer, { backgroundColor: colors.surfaceVariant }]}>
+            <StarAction rulebook={rulebook} rule={rule} />
             <CiteAction rulebook={rulebook} rule={rule} matchId={matchId} />
+            <ActionButton {...showPageProps} />
           </View>
         )}
       </View>
@@ -108,8 +113,13 @@ export const HitCard = ({ rulebook, text, search, matchId, isWide }) => {
 }
 
 const styles = StyleSheet.create({
-  space: { position: 'absolute', inset: 8, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  beside: { left: '48%' },
+  overlay: {
+    position: 'absolute',
+    inset: 8,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  landscapeOverlay: { left: '42%' },
   card: {
     ...layout.column,
     maxHeight: '100%',
@@ -117,9 +127,16 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 2 },
-  scroller: { flexGrow: 0 },
+  header: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 2,
+  },
+  backButton: { maxWidth: '60%' },
+  scrollView: { flexGrow: 0 },
   body: { paddingBottom: 4 },
   sentence: { paddingHorizontal: GUTTER, paddingVertical: 6 },
-  footer: { justifyContent: 'space-between', paddingHorizontal: 2 },
+  footer: { ...layout.wrap, columnGap: 0, justifyContent: 'space-between', paddingHorizontal: 2 },
 })

@@ -1,31 +1,31 @@
 import { useTranslation } from 'react-i18next'
 import { Caption, ConfirmDialog, DialogFrame, useAnnounce, useServices } from '../../components'
 
-/** Asks before a link in a PDF leaves the app. Only web addresses may. */
-export const LinkDialog = ({ address, onClose }) => {
+/** Asks before a link in a PDF leaves the app. Any `url` but http and https is refused. */
+export const LinkDialog = ({ url, onClose }) => {
   const { t } = useTranslation()
   const announce = useAnnounce()
   const { linking } = useServices()
 
-  const shownAddress = (
+  const urlText = (
     <Caption selectable variant="bodyLarge" tone="onSurface">
-      {address}
+      {url}
     </Caption>
   )
 
-  return /^https?:\/\//i.test(address) ? (
+  return /^https?:\/\//i.test(url) ? (
     <ConfirmDialog
       title={t('viewer.link.title')}
       text={t('viewer.link.text')}
       confirmLabel={t('viewer.open')}
-      onConfirm={() => linking.openURL(address).catch(() => announce(t('viewer.link.failed')))}
+      onConfirm={() => linking.openURL(url).catch(() => announce(t('viewer.link.failed')))}
       onClose={onClose}
     >
-      {shownAddress}
+      {urlText}
     </ConfirmDialog>
   ) : (
     <DialogFrame title={t('viewer.link.refused')} closeLabel={t('common.close')} onClose={onClose}>
-      {shownAddress}
+      {urlText}
     </DialogFrame>
   )
 }

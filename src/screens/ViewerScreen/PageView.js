@@ -5,34 +5,37 @@ import { ActivityIndicator, useTheme } from 'react-native-paper'
 import { ActionButton, EmptyState, useServices } from '../../components'
 import { layout } from '../../theme'
 import { LinkDialog } from './LinkDialog'
-import { ZOOM_STEPS } from './pageControl'
+import { MAX_ZOOM } from './pdfController'
 
 const FIT_WIDTH = 0
 
-export const PageView = ({ book, password, pages, onTap }) => {
+export const PageView = ({ book, password, controller, onTap }) => {
   const { t } = useTranslation()
   const { Pdf } = useServices()
   const { colors } = useTheme()
-  const load = useSyncExternalStore(pages.subscribe, () => pages.getState().load)
-  const failed = useSyncExternalStore(pages.subscribe, () => pages.getState().failed)
-  const [link, setLink] = useState(null)
-  const widths = useRef({ now: null, atLoad: null })
+  const { subscribe, getState } = controller
+  const load = useSyncExternalStore(subscribe, () => getState().load)
+  const hasFailed = useSyncExternalStore(subscribe, () => getState().hasFailed)
+  const [linkUrl, setLinkUrl] = useState(null)
+  const width = useRef(null)
+  const widthAtLoad = useRef(null)
 
-  // After a rotation, iOS is back on the page that was last set.
-  function keepPage({ nativeEvent }) {
-    if (widths.current.now) pages.goTo(pages.getState().page)
-    widths.current.now = nativeEvent.layout.width
+  // After a rotation, iOS jumps to the page that was last set, not the one scrolled to.
+  function handleLayout({ nativeEvent }) {
+    if (width.current) controller.goToPage(getState().page)
+    width.current = nativeEvent.layout.width
   }
 
-  function finishLoad() {
-    widths.current.atLoad = widths.current.now
-    pages.onLoaded()
+  function handleLoadComplete() {
+    widthAtLoad.current = width.current
+    controller.handleLoadComplete()
   }
 
-  // Android reports a page's width in relation to the width at which it was first drawn.
-  function followPinch(scale) {
-    const { now, atLoad } = widths.current
-    pages.onPinched(Platform.OS === 'android' ? (scale * load.zoom * atLoad) / now : scale)
+  // Android's `scale` is relative to the page width at the first draw; iOS reports the zoom itself.
+  function handleScaleChange(scale) {
+    const baseZoom =
+      Platform.OS === 'android' ? (load.zoom * widthAtLoad.current) / width.current : 1
+    controller.handleZoomChange(scale * baseZoom)
   }
 
   const spinner = (
@@ -40,44 +43,44 @@ export const PageView = ({ book, password, pages, onTap }) => {
   )
 
   return (
-    <View style={[layout.fill, { backgroundColor: colors.outlineVariant }]} onLayout={keepPage}>
+    <View style={[layout.fill, { backgroundColor: colors.outlineVariant }]} onLayout={handleLayout}>
       {!load && spinner}
-      {failed && (
+      {hasFailed && (
         <EmptyState
           icon="file-alert-outline"
           title={t('viewer.undrawnTitle')}
           text={t('viewer.undrawnText')}
         >
-          <ActionButton mode="contained" label={t('common.retry')} onPress={pages.retry} />
+          <ActionButton mode="contained" label={t('common.retry')} onPress={controller.retryLoad} />
         </EmptyState>
       )}
-      {load && !failed && (
+      {load && !hasFailed && (
         <Pdf
-          // Only a new view reports the end of its load on both platforms, whatever has changed.
-          key={load.number}
-          ref={(pdf) => pages.attach(pdf)}
+          // Only a new view calls onLoadComplete on both platforms, whichever prop has changed.
+          key={load.id}
+          ref={(view) => controller.attachView(view)}
           source={{ uri: load.uri }}
           page={load.page}
           scale={load.zoom}
-          maxScale={ZOOM_STEPS.at(-1)}
+          maxScale={MAX_ZOOM}
           password={password}
           fitPolicy={FIT_WIDTH}
           enableDoubleTapZoom
           trustAllCerts={false}
           style={styles.pages}
           renderActivityIndicator={() => spinner}
-          onLoadComplete={finishLoad}
-          onError={() => pages.onFailed(book.uri)}
-          onPageChanged={pages.onScrolled}
-          onScaleChanged={followPinch}
+          onLoadComplete={handleLoadComplete}
+          onError={() => controller.handleLoadError(book.uri)}
+          onPageChanged={controller.handlePageChange}
+          onScaleChanged={handleScaleChange}
           onPageSingleTap={onTap}
-          onPressLink={setLink}
+          onPressLink={setLinkUrl}
         />
       )}
-      {link !== null && <LinkDialog address={link} onClose={() => setLink(null)} />}
+      {linkUrl !== null && <LinkDialog url={linkUrl} onClose={() => setLinkUrl(null)} />}
     </View>
   )
 }
 
-// A colour of the theme here would load the document again when the phone turns dark.
+// A theme colour here would reload the document when the colour scheme changes.
 const styles = StyleSheet.create({ pages: { flex: 1, backgroundColor: 'transparent' } })

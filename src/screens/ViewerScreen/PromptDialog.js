@@ -2,40 +2,40 @@ import { useEffect } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { ActionButton, DialogFrame, TextField, useCheckedForm, useOnce } from '../../components'
 
-/** Asks for one thing. `read(text)` gives `{ value }` or `{ problem }`; `problem` shows at first. */
+/** A dialog with one text field. `parseInput(text)` returns `{ value }` or `{ problem }`. */
 export const PromptDialog = ({
   title,
   confirmLabel,
-  problem,
-  read,
+  initialError,
+  parseInput,
   onConfirm,
   onClose,
-  ...field
+  ...fieldProps
 }) => {
-  const form = useCheckedForm({ answer: '' }, (typed) => {
-    const answer = read(typed.answer)
-    return answer.problem ? { problems: { answer: answer.problem } } : { value: answer }
+  const form = useCheckedForm({ input: '' }, ({ input }) => {
+    const result = parseInput(input)
+    return result.problem ? { problems: { input: result.problem } } : { value: result }
   })
-  const confirm = form.handleSubmit(useOnce(({ value }) => onConfirm(value)))
+  const submitForm = form.handleSubmit(useOnce(({ value }) => onConfirm(value)))
 
   const { setError } = form
   useEffect(() => {
-    if (problem) setError('answer', { problem })
-  }, [problem, setError])
+    if (initialError) setError('input', { problem: initialError })
+  }, [initialError, setError])
 
   return (
     <DialogFrame
       title={title}
       onClose={onClose}
-      actions={<ActionButton mode="contained" label={confirmLabel} onPress={confirm} />}
+      actions={<ActionButton mode="contained" label={confirmLabel} onPress={submitForm} />}
     >
       <FormProvider {...form}>
         <TextField
           autoFocus
-          name="answer"
+          name="input"
           enterKeyHint="go"
-          onSubmitEditing={() => confirm()}
-          {...field}
+          onSubmitEditing={() => submitForm()}
+          {...fieldProps}
         />
       </FormProvider>
     </DialogFrame>

@@ -18,11 +18,11 @@ export const SearchRow = ({
 }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { query, hits, index } = search
-  const counter = `${hits.length ? index + 1 : 0}/${hits.length}`
+  const { query, hits, hitIndex } = search
+  const counter = `${hits.length ? hitIndex + 1 : 0}/${hits.length}`
 
-  function edit(words) {
-    search.type(words)
+  function handleChangeText(newQuery) {
+    search.setQuery(newQuery)
     onEdit()
   }
 
@@ -34,9 +34,10 @@ export const SearchRow = ({
         maxLength={LONGEST_SEARCH}
         autoFocus={autoFocus}
         selectTextOnFocus
+        disableFullscreenUI
         onFocus={onEdit}
-        onChangeText={edit}
-        onSubmitEditing={() => onSubmit()}
+        onChangeText={handleChangeText}
+        onSubmitEditing={onSubmit}
         style={layout.fill}
       />
       {showsCounter && (

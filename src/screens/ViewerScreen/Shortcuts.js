@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Divider } from 'react-native-paper'
@@ -7,52 +6,43 @@ import { layout } from '../../theme'
 import { Panel } from './Panel'
 import { RuleRow } from './RuleRow'
 
-/** What lies under the empty search box: recent searches and starred rules. */
+/** The panel under the empty search box: recent searches and starred rules. */
 export const Shortcuts = ({
-  rulebook: { starredRules },
-  text,
-  recent,
-  onRule,
+  starredRules,
+  recentSearches: { queries, clearQueries },
+  hasRules,
+  onOpenRule,
   onSearch,
   onClose,
 }) => {
   const { t } = useTranslation()
-  const rules = useMemo(
-    () =>
-      starredRules
-        .map((key) => text.rule(key))
-        .filter(Boolean)
-        .sort((a, b) => a.page - b.page),
-    [starredRules, text],
-  )
-  const hasRecent = recent.searches.length > 0
-  if (!hasRecent && rules.length === 0) return null
+  const hasQueries = queries.length > 0
 
-  const recentSearches = (
+  const queryChips = (
     <>
       <View style={[layout.wrap, layout.inset]}>
-        {recent.searches.map((query) => (
+        {queries.map((query) => (
           <SelectChip key={query} role="button" label={query} onPress={() => onSearch(query)} />
         ))}
-        <ActionButton label={t('viewer.forgetSearches')} onPress={recent.clear} />
+        <ActionButton label={t('viewer.forgetSearches')} onPress={clearQueries} />
       </View>
-      {text.hasRules && <SectionTitle title={t('viewer.starred')} />}
+      {hasRules && <SectionTitle title={t('viewer.starred')} />}
     </>
   )
 
   return (
-    <Panel title={hasRecent ? t('viewer.recent') : t('viewer.starred')} onClose={onClose}>
+    <Panel title={hasQueries ? t('viewer.recent') : t('viewer.starred')} onClose={onClose}>
       <RowList
-        data={rules}
+        data={starredRules}
         renderItem={({ item }) => (
           <>
-            <RuleRow rule={item} icon="star" numberOfLines={2} onPress={() => onRule(item)} />
+            <RuleRow rule={item} icon="star" numberOfLines={2} onPress={() => onOpenRule(item)} />
             <Divider />
           </>
         )}
-        ListHeaderComponent={hasRecent ? recentSearches : null}
+        ListHeaderComponent={hasQueries ? queryChips : null}
         ListEmptyComponent={
-          text.hasRules ? <Caption style={layout.inset}>{t('viewer.noStars')}</Caption> : null
+          hasRules ? <Caption style={layout.inset}>{t('viewer.noStars')}</Caption> : null
         }
       />
     </Panel>

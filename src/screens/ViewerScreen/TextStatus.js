@@ -4,39 +4,43 @@ import { StyleSheet, View } from 'react-native'
 import { ActionButton, Notice } from '../../components'
 import { IndexProgress } from '../../components/IndexProgress'
 import { useProblemText } from '../../i18n'
+import { problemOf } from '../../season'
 import { layout } from '../../theme'
 
-/** Says why the book cannot be searched, or not yet. Its pages can be read all the same. */
-export const TextStatus = ({ text, pagesDone, pageCount, problem, isNeeded, cancel, retry }) => {
+/** Shows the indexing progress, or why the book cannot be searched. `status` is `useBookText`'s. */
+export const TextStatus = ({ status, pageCount, hasQuery }) => {
+  const { text, pagesDone, error, cancelIndexing, resumeIndexing } = status
   const { t } = useTranslation()
-  const problemText = useProblemText()
+  const formatError = useProblemText()
   const [isDismissed, setIsDismissed] = useState(false)
 
-  function renderStatus() {
-    if (text?.hasText) return null
-    if (pagesDone !== undefined) {
-      return (
+  if (pagesDone !== undefined) {
+    return (
+      <View style={styles.overlay}>
         <IndexProgress
           title={t('viewer.preparing')}
           pagesDone={pagesDone}
           pageCount={pageCount}
-          onCancel={cancel}
+          onCancel={cancelIndexing}
         />
-      )
-    }
-    if (!(text ?? problem) || (isDismissed && !isNeeded)) return null
-    return (
-      <Notice text={problemText(problem ?? { code: 'pdfWithoutText' })}>
-        {!isNeeded && (
-          <ActionButton label={t('common.close')} onPress={() => setIsDismissed(true)} />
-        )}
-        {problem && <ActionButton label={t('viewer.prepare')} onPress={retry} />}
-      </Notice>
+      </View>
     )
   }
 
-  const status = renderStatus()
-  return status && <View style={[layout.column, styles.top]}>{status}</View>
+  const isScan = text?.hasText === false
+  if (!(isScan || error) || (isDismissed && !hasQuery)) return null
+  return (
+    <View style={styles.overlay}>
+      <Notice text={isScan ? t('problems.pdfWithoutText') : formatError(problemOf(error))}>
+        {!hasQuery && (
+          <ActionButton label={t('common.close')} onPress={() => setIsDismissed(true)} />
+        )}
+        {error && <ActionButton label={t('viewer.prepare')} onPress={resumeIndexing} />}
+      </Notice>
+    </View>
+  )
 }
 
-const styles = StyleSheet.create({ top: { position: 'absolute', padding: 8 } })
+const styles = StyleSheet.create({
+  overlay: { ...layout.column, position: 'absolute', padding: 8 },
+})

@@ -3,29 +3,28 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { ActionButton, IconAction } from '../../components'
-import { readPageNumber } from '../../season/rulebookInput'
+import { parsePageNumber } from '../../season/rulebookInput'
 import { layout } from '../../theme'
-import { nextZoom } from './pageControl'
+import { findNextZoom } from './pdfController'
 import { PromptDialog } from './PromptDialog'
 
 /** Page, zoom, and the previous and next hit, within reach of one thumb. */
-export const Toolbar = ({ book, pages, canStep, onStep, onGoTo }) => {
+export const Toolbar = ({ pageCount, controller, hasHits, onStepHit, onGoToPage }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { page, zoom } = useSyncExternalStore(pages.subscribe, pages.getState)
-  const [isAsking, setIsAsking] = useState(false)
-  if (!book) return <View style={styles.bar} />
+  const { page, zoom } = useSyncExternalStore(controller.subscribe, controller.getState)
+  const [isPromptOpen, setIsPromptOpen] = useState(false)
+  if (!pageCount) return <View style={styles.bar} />
 
-  const { pageCount } = book
-  const zoomAction = (direction) => ({
-    disabled: !nextZoom(zoom, direction),
-    onPress: () => pages.stepZoom(direction),
+  const getZoomProps = (direction) => ({
+    disabled: !findNextZoom(zoom, direction),
+    onPress: () => controller.stepZoom(direction),
   })
-  const stepAction = (direction) => ({
-    disabled: !canStep,
+  const getStepProps = (direction) => ({
+    disabled: !hasHits,
     color: colors.onPrimary,
-    containerColor: canStep ? colors.primary : undefined,
-    onPress: () => onStep(direction),
+    containerColor: hasHits ? colors.primary : undefined,
+    onPress: () => onStepHit(direction),
   })
 
   return (
@@ -34,28 +33,28 @@ export const Toolbar = ({ book, pages, canStep, onStep, onGoTo }) => {
         <ActionButton
           label={t('viewer.pageOf', { page, pageCount })}
           spokenLabel={t('viewer.goToPage')}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setIsPromptOpen(true)}
         />
       </View>
-      <IconAction icon="magnify-minus-outline" label={t('viewer.zoomOut')} {...zoomAction(-1)} />
-      <IconAction icon="magnify-plus-outline" label={t('viewer.zoomIn')} {...zoomAction(1)} />
+      <IconAction icon="magnify-minus-outline" label={t('viewer.zoomOut')} {...getZoomProps(-1)} />
+      <IconAction icon="magnify-plus-outline" label={t('viewer.zoomIn')} {...getZoomProps(1)} />
       <View style={styles.steps}>
-        <IconAction icon="chevron-up" label={t('viewer.previousHit')} {...stepAction(-1)} />
-        <IconAction icon="chevron-down" label={t('viewer.nextHit')} {...stepAction(1)} />
+        <IconAction icon="chevron-up" label={t('viewer.previousHit')} {...getStepProps(-1)} />
+        <IconAction icon="chevron-down" label={t('viewer.nextHit')} {...getStepProps(1)} />
       </View>
-      {isAsking && (
+      {isPromptOpen && (
         <PromptDialog
           title={t('viewer.goToPage')}
           label={t('viewer.pageNumber')}
           hint={t('viewer.pageHint', { page, pageCount })}
           inputMode="numeric"
           confirmLabel={t('viewer.go')}
-          read={(typed) => readPageNumber(typed, pageCount)}
-          onConfirm={(wanted) => {
-            setIsAsking(false)
-            onGoTo(wanted)
+          parseInput={(input) => parsePageNumber(input, pageCount)}
+          onConfirm={(targetPage) => {
+            setIsPromptOpen(false)
+            onGoToPage(targetPage)
           }}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsPromptOpen(false)}
         />
       )}
     </View>

@@ -1,9 +1,10 @@
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { useServices } from '../../components'
+import { Screen, useServices } from '../../components'
 import { selectRulebook } from '../../redux'
-import { ClosedBook } from './ClosedBook'
-import { OpenBook } from './OpenBook'
+import { BookError } from './BookError'
+import { BookViewer } from './BookViewer'
 import { useBook } from './useBook'
 
 const AWAKE_TAG = 'viewer'
@@ -17,16 +18,24 @@ function useAwakeScreen() {
   }, [keepAwake])
 }
 
-/** With a `matchId` it starts in the search box, and with `query` and `hitIndex` at that hit. */
+/** `matchId` focuses the search box, and `initialSearch`, `{ query, hitIndex }`, selects a hit. */
 export const ViewerScreen = ({ route }) => {
-  const { rulebookId, ...start } = route.params
+  const { rulebookId, matchId, initialSearch } = route.params
+  const { t } = useTranslation()
   const rulebook = useSelector((state) => selectRulebook(state, rulebookId))
-  const { book, password, problem, tryAgain } = useBook(rulebookId)
+  const { book, password, error, reopenBook } = useBook(rulebookId)
   useAwakeScreen()
 
-  return problem ? (
-    <ClosedBook rulebook={rulebook} problem={problem} onTryAgain={tryAgain} />
-  ) : (
-    <OpenBook rulebook={rulebook} book={book} password={password} start={start} />
+  // Undoing a backup import from the snackbar can remove the open rulebook.
+  if (!rulebook) return <Screen back title={t('tabs.Rulebooks')} />
+  if (error) return <BookError rulebook={rulebook} error={error} onRetry={reopenBook} />
+  return (
+    <BookViewer
+      rulebook={rulebook}
+      book={book}
+      password={password}
+      matchId={matchId}
+      initialSearch={initialSearch}
+    />
   )
 }

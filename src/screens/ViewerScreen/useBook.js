@@ -1,39 +1,38 @@
 import { useEffect, useState } from 'react'
 import { useServices } from '../../components'
-import { problemOf } from '../../season'
 
-/** Holds a book open for one visit. Gives neither `book` nor `problem` while it opens. */
+/** Keeps the book `id` open while mounted. Returns neither `book` nor `error` while it opens. */
 export function useBook(id) {
   const { bookReader } = useServices()
-  const [attempt, setAttempt] = useState({})
-  const [outcome, setOutcome] = useState({})
+  const [openOptions, setOpenOptions] = useState({})
+  const [result, setResult] = useState({})
 
   useEffect(() => {
-    let isOver = false
+    let isCancelled = false
     let book
 
-    // Decrypting can block for seconds, so the screen gets drawn first.
-    const start = setTimeout(async () => {
+    // Decryption can block for seconds, so the timer lets the spinner render first.
+    const timer = setTimeout(async () => {
       try {
-        book = await bookReader.open(id, attempt)
-        if (isOver) book.close()
-        else setOutcome({ book })
+        book = await bookReader.openBook(id, openOptions)
+        if (isCancelled) book.close()
+        else setResult({ book })
       } catch (error) {
-        if (!isOver) setOutcome({ problem: problemOf(error) })
+        if (!isCancelled) setResult({ error })
       }
     })
 
     return () => {
-      isOver = true
-      clearTimeout(start)
+      isCancelled = true
+      clearTimeout(timer)
       book?.close()
     }
-  }, [bookReader, id, attempt])
+  }, [bookReader, id, openOptions])
 
-  function tryAgain(password) {
-    setOutcome({})
-    setAttempt({ password })
+  function reopenBook(password) {
+    setResult({})
+    setOpenOptions({ password })
   }
 
-  return { ...outcome, password: attempt.password, tryAgain }
+  return { ...result, password: openOptions.password, reopenBook }
 }

@@ -1,32 +1,34 @@
 import { useEffect, useState } from 'react'
-import { problemOf } from '../../season'
+import { Refusal } from '../../season'
 
-const PROGRESS_STEPS = 40
+const MAX_PROGRESS_UPDATES = 40
 
-/** A book's searchable `text`, and how its reading stands until then. */
+/** Loads the searchable `text` of `book`. Until then it returns `pagesDone` or an `error`. */
 export function useBookText(book) {
-  const [reading, setReading] = useState({})
-  const isWanted = !reading.problem
+  const [result, setResult] = useState({})
+  const isStopped = Boolean(result.error)
 
   useEffect(() => {
-    if (!book || !isWanted) return undefined
-    const run = new AbortController()
-    const pagesPerStep = Math.ceil(book.pageCount / PROGRESS_STEPS)
+    if (!book || isStopped) return undefined
+    const abortController = new AbortController()
+    const { signal } = abortController
+    const pagesPerUpdate = Math.ceil(book.pageCount / MAX_PROGRESS_UPDATES)
 
     function onProgress(pagesDone) {
-      if (!run.signal.aborted && pagesDone % pagesPerStep === 0) setReading({ pagesDone })
+      if (pagesDone % pagesPerUpdate !== 0) return
+      setResult((current) => (current.error ? current : { pagesDone }))
     }
 
-    book.read({ signal: run.signal, onProgress }).then(
-      (text) => text && setReading({ text }),
-      (error) => setReading({ problem: problemOf(error) }),
+    book.loadText({ signal, onProgress }).then(
+      (text) => text && setResult({ text }),
+      (error) => setResult({ error }),
     )
-    return () => run.abort()
-  }, [book, isWanted])
+    return () => abortController.abort()
+  }, [book, isStopped])
 
   return {
-    ...reading,
-    cancel: () => setReading({ problem: { code: 'searchNotPrepared' } }),
-    retry: () => setReading({ pagesDone: 0 }),
+    ...result,
+    cancelIndexing: () => setResult({ error: new Refusal('searchNotPrepared') }),
+    resumeIndexing: () => setResult({ pagesDone: 0 }),
   }
 }

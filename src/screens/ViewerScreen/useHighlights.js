@@ -2,40 +2,39 @@ import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAnnounce } from '../../components'
 
-/** Turns the pages to the current hit, in a copy of the book that has the hits marked. */
-export function useHighlights(book, pages, { hits, hit, index, query, moves }) {
+/** Shows the current hit's page in a highlighted copy of `book`, and the original without a hit. */
+export function useHighlights({ book, controller, search, isPageVisible }) {
   const { t } = useTranslation()
   const announce = useAnnounce()
-  const reportFailure = useEffectEvent(() => announce(t('viewer.notMarked')))
-  const marking = useRef(null)
-  const isCleared = query.trim() === '' || (moves > 0 && hits.length === 0)
+  const announceFailure = useEffectEvent(() => announce(t('viewer.notMarked')))
+  const latestRequest = useRef(null)
+  const { hits, hit, hitIndex, navigationCount } = search
 
+  // Each change of file reloads the document, so old highlights stay while a panel hides them.
   useEffect(() => {
-    if (book) pages.show(book.uri, Math.min(pages.getState().page, book.pageCount))
-  }, [book, pages])
-
-  useEffect(() => {
-    if (!isCleared || !marking.current) return
-    marking.current = null
-    pages.show(book.uri)
-  }, [book, pages, isCleared])
+    if (hit || !isPageVisible || !latestRequest.current) return
+    latestRequest.current = null
+    controller.showDocument(book.uri)
+  }, [book, controller, hit, isPageVisible])
 
   useEffect(() => {
     if (!hit) return undefined
     let isStale = false
 
     async function showHit() {
-      let copy = marking.current?.hits === hits && (await marking.current.copy)
+      let copy = latestRequest.current?.hits === hits && (await latestRequest.current.promise)
       if (isStale) return
-      if (!copy || index < copy.first || index > copy.last) {
-        marking.current = { hits, copy: book.mark(hits, index) }
-        copy = await marking.current.copy
-        if (copy?.failed) reportFailure()
+      if (!copy || hitIndex < copy.firstIndex || hitIndex > copy.lastIndex) {
+        latestRequest.current = { hits, promise: book.highlightHits(hits, hitIndex) }
+        copy = await latestRequest.current.promise
+        if (copy?.hasFailed) announceFailure()
       }
-      if (copy && !isStale) pages.show(copy.uri, hit.page)
+      if (copy && !isStale) controller.showDocument(copy.uri, hit.page)
     }
 
     showHit()
-    return () => void (isStale = true)
-  }, [book, pages, hits, hit, index, moves])
+    return () => {
+      isStale = true
+    }
+  }, [book, controller, hits, hit, hitIndex, navigationCount])
 }

@@ -1,23 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useDispatch } from 'react-redux'
 import { rulebookChanged } from '../../redux'
-import { withRecentSearch } from '../../season/rulebookInput'
+import { addRecentSearch } from '../../season/rulebookInput'
 
-/** The searches that led to a hit. Those in a locked book are its words, so they are not stored. */
-export function useRecentSearches({ id, recentSearches }, isLocked, search) {
+/** Stores each typed query that led to a hit, unless `isLocked`: it would reveal the book's text. */
+export function useRecentSearches({ rulebook: { id, recentSearches: queries }, isLocked, search }) {
   const dispatch = useDispatch()
-  const inMemory = useState([])
-  const stored = [
-    recentSearches,
-    (latest) => dispatch(rulebookChanged({ id, changes: { recentSearches: latest } })),
-  ]
-  const [searches, setSearches] = isLocked ? inMemory : stored
+  const saveQueries = (recentSearches) =>
+    dispatch(rulebookChanged({ id, changes: { recentSearches } }))
 
-  const found = search.hit && search.isTyped && search.query
-  const remember = useEffectEvent((query) => setSearches(withRecentSearch(searches, query)))
+  const queryToAdd = search.hit && !search.ruleKey && !isLocked ? search.query : null
+  const addQuery = useEffectEvent((query) => saveQueries(addRecentSearch(queries, query)))
   useEffect(() => {
-    if (found) remember(found)
-  }, [found])
+    if (queryToAdd) addQuery(queryToAdd)
+  }, [queryToAdd])
 
-  return { searches, clear: () => setSearches([]) }
+  return { queries, clearQueries: () => saveQueries([]) }
 }

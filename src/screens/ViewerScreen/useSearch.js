@@ -2,49 +2,58 @@ import { useMemo, useState } from 'react'
 
 const NO_HITS = []
 
-// `moves` counts the times that the user went to a hit. It stays 0 while they only type.
-const typed = (query) => ({ query, ruleKey: null, index: 0, moves: 0, view: null, origin: null })
+/** The state while `query` is only typed. `navigationCount` rises each time a hit is selected. */
+function createState(query) {
+  return { query, ruleKey: null, hitIndex: 0, navigationCount: 0, cardMode: null, origin: null }
+}
 
-/** The query, its hits, and the one that the card shows as 'sentence', 'rule' or 'folded'. */
-export function useSearch(text, start) {
-  const [search, setSearch] = useState(
-    start.query ? { ...typed(start.query), index: start.hitIndex, moves: 1 } : typed(''),
+/** The query, its hits, and the selected `hit`, with `cardMode` 'sentence', 'rule' or 'collapsed'. */
+export function useSearch(text, initialSearch) {
+  const [state, setState] = useState(
+    initialSearch ? { ...createState(''), ...initialSearch, navigationCount: 1 } : createState(''),
   )
-  const { query, ruleKey, index, moves, origin } = search
+  const { query, ruleKey, hitIndex, navigationCount, origin } = state
 
   const hits = useMemo(() => {
     if (!text) return NO_HITS
-    return ruleKey ? text.hitsOfRule(ruleKey) : text.search(query)
+    return ruleKey ? text.findRuleHits(ruleKey) : text.findHits(query)
   }, [text, query, ruleKey])
 
-  const hit = moves > 0 ? hits[index] : undefined
-  const view = search.view ?? (hit?.isRule ? 'rule' : 'sentence')
+  const hit = navigationCount > 0 ? hits[hitIndex] : undefined
+  const cardMode = state.cardMode ?? (hit?.isRule ? 'rule' : 'sentence')
 
-  const move = (changes) => setSearch({ ...search, view: null, ...changes, moves: moves + 1 })
+  function navigateTo(changes) {
+    setState({ ...state, cardMode: null, ...changes, navigationCount: navigationCount + 1 })
+  }
 
   return {
-    query,
+    ...state,
     hits,
     hit,
-    index,
-    moves,
-    view,
-    origin,
-    isTyped: !ruleKey,
-    type: (words) => setSearch(typed(words)),
-    submit: (words = query) => move(words === query ? { index: 0 } : typed(words)),
-    pick: (picked) => move({ index: picked }),
-    setView: (wanted) => move({ view: wanted }),
+    cardMode,
+    hasQuery: query.trim() !== '',
+    setQuery: (newQuery) => setState(createState(newQuery)),
+    submitQuery: (newQuery) => navigateTo(createState(newQuery)),
+    selectHit: (index) => navigateTo({ hitIndex: index }),
 
-    step: (direction) =>
-      move({
-        index: (index + direction + hits.length) % hits.length,
-        view: view === 'folded' ? view : null,
+    stepHit: (direction) =>
+      navigateTo({
+        hitIndex: (hitIndex + direction + hits.length) % hits.length,
+        cardMode: cardMode === 'collapsed' ? cardMode : null,
       }),
 
-    /** Coming `from` another rule leaves a way back to it. */
-    openRule: ({ key, number }, from) =>
-      move({ ...typed(number), ruleKey: key, origin: from && { number: from.number, search } }),
-    goBack: () => move(origin.search),
+    /** Also returns to the hit's page. A `mode` of null is the hit's default. */
+    setCardMode: (mode) => navigateTo({ cardMode: mode }),
+    /** Leaves the page as it is. */
+    collapseCard: () => setState({ ...state, cardMode: 'collapsed' }),
+
+    /** With `sourceRule`, `returnToOrigin` leads back to the current state. */
+    openRule: ({ key, number }, sourceRule) =>
+      navigateTo({
+        ...createState(number),
+        ruleKey: key,
+        origin: sourceRule && { number: sourceRule.number, state },
+      }),
+    returnToOrigin: () => navigateTo(origin.state),
   }
 }
