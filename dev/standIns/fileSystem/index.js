@@ -1,5 +1,6 @@
 import { CACHE, DOCUMENTS, joinBytes, NO_BYTES, openDisk, parentOf } from './disk'
 import { download } from './download'
+import { openForAppending } from './writeHandle'
 
 const ROOMY_DISK_BYTES = 8e9
 
@@ -81,8 +82,8 @@ export async function createFileSystem({ platform, shelf }) {
     async text() {
       return new TextDecoder('utf-8', { ignoreBOM: true }).decode(disk.read(this.uri))
     }
-    open() {
-      return openForReading(disk.read(this.uri))
+    open(mode) {
+      return mode === 'wa' ? openForAppending(disk, this.uri) : openForReading(disk.read(this.uri))
     }
     write(content, { append } = {}) {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content
