@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal, Text, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GUTTER, layout } from '../theme'
 import { ActionButton } from './buttons'
+import { useKeyboardHeight } from './useKeyboardHeight'
 
 /**
  * A dialog that shows while it is mounted, scrolls, and stays above the keyboard.
@@ -21,7 +21,7 @@ export const DialogFrame = ({
 }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const marginBottom = Math.max(keyboardHeight, useSafeAreaInsets().bottom)
 
   return (

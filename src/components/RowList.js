@@ -1,15 +1,19 @@
 import { FlatList } from 'react-native'
 import { layout } from '../theme'
+import { useKeyboardHeight } from './useKeyboardHeight'
 
-/** A virtualised list that draws little beyond the screen, so that its length costs nothing. */
-export const RowList = (props) => (
-  <FlatList
-    initialNumToRender={9}
-    maxToRenderPerBatch={6}
-    windowSize={5}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="on-drag"
-    contentContainerStyle={layout.scrollContent}
-    {...props}
-  />
-)
+/** A virtualised list with a small render window. Its last row can scroll above the keyboard. */
+export const RowList = (props) => {
+  const paddingBottom = layout.scrollContent.paddingBottom + useKeyboardHeight()
+  return (
+    <FlatList
+      initialNumToRender={9}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[layout.column, { paddingBottom }]}
+      {...props}
+    />
+  )
+}

@@ -21,6 +21,7 @@ function useButtonColors({ mode, danger, disabled }) {
 export const ActionButton = ({
   label,
   spokenLabel,
+  accessibilityHint,
   icon,
   mode = 'text',
   danger,
@@ -35,6 +36,7 @@ export const ActionButton = ({
     <TouchableRipple
       role="button"
       aria-label={spokenLabel}
+      accessibilityHint={accessibilityHint}
       borderless
       disabled={disabled}
       onPress={() => onPress()}

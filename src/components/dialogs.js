@@ -70,8 +70,8 @@ export const MenuDialog = ({ items, ...frame }) => {
   const closeThen = useCloseThen(frame.onClose)
   return (
     <DialogFrame flush {...frame}>
-      {items.map(({ onPress, ...row }) => (
-        <ListRow key={row.title} onPress={() => closeThen(onPress)} {...row} />
+      {items.map(({ onPress, ...row }, index) => (
+        <ListRow key={index} onPress={() => closeThen(onPress)} {...row} />
       ))}
     </DialogFrame>
   )
