@@ -23,6 +23,9 @@ export function createTranslator(language) {
     fallbackLng: 'en',
     initAsync: false,
     interpolation: { escapeValue: false },
+    saveMissing: true,
+    missingKeyHandler: (languages, namespace, key) =>
+      console.error(`Missing translation: key=${key}, language=${language}`),
   })
   for (const part of [calendar, identity, online, rulebooks, season, storage]) {
     translator.addResourceBundle('en', 'translation', part.en, true)
