@@ -92,14 +92,14 @@ function addLink(pdf, { page, url }) {
  * A PDF with one page for each text. In a text, a tab moves to the next column and "# " starts a
  * heading. `header` and `footer` give a line for a page number.
  */
-export async function buildPdf(texts, { header, footer, bookmarks, links = [], pictureSide } = {}) {
+export async function buildPdf(texts, { header, footer, bookmarks, links = [], imageSize } = {}) {
   const pdf = await PDFDocument.create({ updateMetadata: false })
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica)
   const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold)
 
   texts.forEach((text, index) => {
     const page = pdf.addPage(A4)
-    if (pictureSide) drawPicture(page, pictureSide)
+    if (imageSize) drawPicture(page, imageSize)
     // Word processors also put both of these before the page's text.
     if (header) write(page, header(index + 1), { x: LEFT, y: 808, font: regular, size: 8 })
     if (footer) write(page, footer(index + 1), { x: LEFT, y: 32, font: regular, size: 8 })
@@ -112,5 +112,5 @@ export async function buildPdf(texts, { header, footer, bookmarks, links = [], p
 }
 
 export function buildScan(pageCount = 2) {
-  return buildPdf(Array(pageCount).fill(''), { pictureSide: 160 })
+  return buildPdf(Array(pageCount).fill(''), { imageSize: 160 })
 }

@@ -37,7 +37,7 @@ function writeChapter(words, chapter, pageCount) {
 }
 
 /** A cover, the contents, up to six chapters of rules from 1.1.1 on, and an appendix. */
-export function buildRulebook({ language = 'en', pageCount = 24, pictureSide } = {}) {
+export function buildRulebook({ language = 'en', pageCount = 24, imageSize } = {}) {
   const words = WORDINGS[language]
   const contents = [`# ${words.contents}`, '']
   const body = []
@@ -55,7 +55,7 @@ export function buildRulebook({ language = 'en', pageCount = 24, pictureSide } =
 
   return buildPdf([`# ${words.title}\n\n${words.warning}`, contents.join('\n'), ...body], {
     footer: words.footer,
-    pictureSide,
+    imageSize,
   })
 }
 

@@ -1,0 +1,5 @@
+export { createBookText } from './bookText'
+export { buildHighlightUpdate, getHighlightWindow } from './hitHighlights'
+export { createIndexer, INDEX_VERSION } from './indexer'
+export { openPdf } from './openPdf'
+export { createYielder } from './timeSlicing'

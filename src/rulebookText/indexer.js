@@ -1,0 +1,40 @@
+import { chooseOutline } from './outline'
+import { arrangeLines } from './pageLines'
+import { packPositions } from './positions'
+import { findStructure } from './rules/findStructure'
+import { createYielder } from './timeSlicing'
+
+/** Increment with every change to extraction or recognition. Older indexes are then rebuilt. */
+export const INDEX_VERSION = 1
+
+/** Indexes a book page by page. The `pdf` may be closed and reopened between two pages. */
+export function createIndexer() {
+  const yieldIfDue = createYielder()
+  const pageTexts = []
+  const pageStarts = []
+  const lines = []
+  let textLength = 0
+
+  /** Resolves to the page's packed glyph positions, which the caller stores. */
+  async function indexNextPage(pdf) {
+    await yieldIfDue()
+    const page = pageTexts.length + 1
+    const pageLines = arrangeLines(await pdf.readLines(page, yieldIfDue))
+    pageStarts.push(textLength)
+    pageTexts.push(pageLines.map(({ text }) => `${text}\n`).join(''))
+    for (const { text, left, right, y, size, isBold, startsBold } of pageLines) {
+      lines.push({ page, start: textLength, text, left, right, y, size, isBold, startsBold })
+      textLength += text.length + 1
+    }
+    return packPositions(pageLines)
+  }
+
+  async function buildIndex(pdf) {
+    const structure = await findStructure(lines, yieldIfDue)
+    const outline = chooseOutline(await pdf.readBookmarks(yieldIfDue), structure.headings)
+    await yieldIfDue()
+    return { text: pageTexts.join(''), pageStarts, outline, ...structure }
+  }
+
+  return { countPages: () => pageTexts.length, indexNextPage, buildIndex }
+}

@@ -1,0 +1,77 @@
+import { forEachYielding } from '../timeSlicing'
+import { findDivisionLines } from './divisions'
+import { isTitleLike } from './textPatterns'
+
+/** Greater than the level of every division. */
+export const SUBHEADING_LEVEL = 3
+
+const FONT_SIZE_TOLERANCE = 0.5
+
+function hasSameFont(line, other) {
+  return line.isBold === other.isBold && Math.abs(line.size - other.size) < FONT_SIZE_TOLERANCE
+}
+
+function continuesOnNextLine(lines, index, rest) {
+  const [line, next, afterNext] = lines.slice(index, index + 3)
+  if (next?.page !== line.page || next.label || next.division) return false
+  if (!isTitleLike(next.text)) return false
+  if (rest) return line.isEmphasized && hasSameFont(line, next) && !next.isSeparated
+  return next.isEmphasized || !afterNext || afterNext.startsParagraph
+}
+
+/** Reads the title of one or two lines at `index`. `rest` is the text after its number. */
+export function readTitle(lines, index, rest) {
+  const lineCount = continuesOnNextLine(lines, index, rest) ? 2 : 1
+  const texts = lines.slice(index, index + lineCount).map(({ text }) => text)
+  return { title: texts.join(' ').replace(/\s+/g, ' ').replace(/:$/, ''), lineCount }
+}
+
+function isUnnumberedTitle(line, previous, ruleLines) {
+  const followsRuleTitle = ruleLines.has(previous) && isTitleLike(previous.text)
+  return (
+    !line.isListingEntry && !followsRuleTitle && isTitleLike(line.text) && !/\t|:$/.test(line.text)
+  )
+}
+
+/** Resolves to a map from the line of each heading that is not a rule to `{ title, level }`. */
+export async function findHeadings(lines, ruleLines, yieldIfDue) {
+  await yieldIfDue()
+  const divisionLines = findDivisionLines(lines, ruleLines)
+  const chapterSizes = [...divisionLines]
+    .filter((line) => line.isEmphasized)
+    .map(({ size }) => size)
+  const minChapterSize = chapterSizes.length ? Math.min(...chapterSizes) - FONT_SIZE_TOLERANCE : 0
+  const headings = new Map()
+  let hasSeenRule = false
+  let titleEndIndex = 0
+
+  /** Returns undefined if the emphasized line at `index` is not a heading. */
+  function getUnnumberedLevel(index) {
+    const [previous, line, next] = [lines[index - 1], lines[index], lines[titleEndIndex]]
+    if (!isUnnumberedTitle(line, previous, ruleLines)) return undefined
+    const precedesRule = ruleLines.has(next) && next.page === line.page
+    if (precedesRule && (hasSeenRule || !next.isEmphasized)) return SUBHEADING_LEVEL
+    const hasChapterSize = line.isLarge && line.size >= minChapterSize
+    return hasSeenRule && hasChapterSize && previous.page !== line.page ? 0 : undefined
+  }
+
+  await forEachYielding(lines, yieldIfDue, (line, index) => {
+    if (index < titleEndIndex) return
+    const isRule = ruleLines.has(line)
+    const isDivision = divisionLines.has(line)
+    if (!isRule && !isDivision && !(line.isEmphasized && line.startsParagraph)) return
+    const rest = isRule ? line.label.rest : (line.division?.rest ?? line.text)
+    const { title, lineCount } = readTitle(lines, index, rest)
+    titleEndIndex = index + lineCount
+
+    if (isRule) {
+      hasSeenRule = true
+    } else if (isDivision) {
+      headings.set(line, { title, level: line.division.level })
+    } else {
+      const level = getUnnumberedLevel(index)
+      if (level !== undefined) headings.set(line, { title, level, isUnnumbered: true })
+    }
+  })
+  return headings
+}

@@ -1,0 +1,85 @@
+// A query is compiled to a regular expression over the folded text. Folding preserves offsets.
+
+import { normalizeUnicode } from './unicode'
+
+const SEPARATOR = '[\\s-]'
+const LINE_END_HYPHEN = '(?:-\\n)?'
+const NOT_INSIDE_NUMBER = '(?<!\\d\\.?)'
+
+const TRANSLITERATIONS = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' }
+const SPELLINGS = {
+  sss: ['sss', 'ßs'],
+  ss: ['ss', 'ß'],
+  ae: ['ae', 'ä', 'äe'],
+  oe: ['oe', 'ö', 'öe'],
+  ue: ['ue', 'ü', 'üe'],
+  a: ['a', 'ä'],
+  o: ['o', 'ö'],
+  u: ['u', 'ü'],
+}
+
+const TOKEN = /(\d+(?:[.,]\d+)*)|(\p{L}+)|[^\s-]/gu
+const GRAPHEME = /sss?|[aou]e|./gu
+const INVISIBLE_CHARACTER = /[\u00ad\u200b-\u200f\ufeff]/g
+const MAX_QUERY_LENGTH = 300
+
+function foldCharacter(character) {
+  if (/[‐-―−]/.test(character)) return '-'
+  if (/[„“”«»″]/.test(character)) return '"'
+  if (/[‚‘’‹›′´]/.test(character)) return "'"
+  const [lowerCase] = character.toLowerCase()
+  return lowerCase in TRANSLITERATIONS ? lowerCase : lowerCase.normalize('NFD')[0]
+}
+
+const foldCache = new Map()
+
+/** Lower-cases `text`, unifies dashes and quotes, and removes accents except in ä, ö and ü. */
+export function foldText(text) {
+  return text
+    .replace(/[\u0080-\uffff]/g, (character) => {
+      if (!foldCache.has(character)) foldCache.set(character, foldCharacter(character))
+      return foldCache.get(character)
+    })
+    .toLowerCase()
+}
+
+const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+
+function buildWordPattern(word, isLastToken) {
+  const graphemes = word.replace(/[äöüß]/g, (letter) => TRANSLITERATIONS[letter]).match(GRAPHEME)
+  return graphemes
+    .map((grapheme, index) => {
+      // The incomplete query "Schies" already matches "Schießen".
+      const mayBeIncomplete = grapheme === 's' && isLastToken && index === graphemes.length - 1
+      const spellings = mayBeIncomplete ? ['s', 'ß'] : SPELLINGS[grapheme]
+      if (!spellings) return grapheme
+      return `(?:${spellings.map((letters) => [...letters].join(LINE_END_HYPHEN)).join('|')})`
+    })
+    .join(LINE_END_HYPHEN)
+}
+
+function buildQueryPattern(query) {
+  const tokens = [...query.matchAll(TOKEN)]
+  if (!tokens.length) return escapePattern(query)
+
+  const patterns = tokens.map(([token, number, word], index) => {
+    const [, previousNumber, previousWord] = tokens[index - 1] ?? []
+    const needsSeparator = (word && previousWord) || (number && previousNumber)
+    const separator = index === 0 ? '' : SEPARATOR + (needsSeparator ? '+' : '*')
+    if (word) return separator + buildWordPattern(word, index === tokens.length - 1)
+    if (number) return `${separator || NOT_INSIDE_NUMBER}${escapePattern(number)}(?!\\d)`
+    return separator + escapePattern(token)
+  })
+  return patterns.join('')
+}
+
+/** Returns the `{ start, end }` of each match of `query` in `foldedText`. */
+export function findMatches(foldedText, query) {
+  const foldedQuery = foldText(normalizeUnicode(query).replace(INVISIBLE_CHARACTER, '')).trim()
+  if (!foldedQuery) return []
+  const pattern = new RegExp(buildQueryPattern(foldedQuery.slice(0, MAX_QUERY_LENGTH)), 'g')
+  return Array.from(foldedText.matchAll(pattern), (match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }))
+}
