@@ -69,7 +69,7 @@ export const deleteAllData =
   () =>
   (dispatch, _, { storage, backups, bookReader, firstSettings }) =>
     backups.inTurn(() => {
-      bookReader.forgetAll?.()
+      bookReader.unloadAllBooks()
       storage.deleteFilesWithNextSave()
       dispatch(replaceTables(emptyTables(firstSettings)))
       return dispatch(saveNow())

@@ -2,24 +2,9 @@ import { readBackup } from '../../formats/backupReader'
 import { writeBackup } from '../../formats/backupWriter'
 import { Refusal } from '../../season'
 import { deleteIfPresent } from '../folders'
+import { runInSlices } from '../runInSlices'
 
-const WAITING_USER_SLICE_MS = 60
 const BYTES_PER_DECODE = 256 * 1024
-
-/** Takes the steps of a generator, lets the screen work after every `sliceMs`, and gives its result. */
-async function runInSlices(steps, { sliceMs = WAITING_USER_SLICE_MS, signal, onProgress } = {}) {
-  let sliceStart = performance.now()
-  for (;;) {
-    if (signal?.aborted) throw new Error('Cancelled')
-    const { done, value } = steps.next()
-    if (done) return value
-    if (performance.now() - sliceStart >= sliceMs) {
-      onProgress?.(value)
-      await new Promise((resume) => setTimeout(resume))
-      sliceStart = performance.now()
-    }
-  }
-}
 
 function* appendAll(file, pieces) {
   file.write('')
