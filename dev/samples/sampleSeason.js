@@ -31,6 +31,8 @@ const TEAM = [
   { name: 'Mehmet', function: 'RO' },
 ]
 
+const OFFICER = { officerName: 'Erika Mustermann', licenceNumber: 'GER 0815' }
+
 function financesOf(level, days) {
   const distance = 70 * level + 24
   return [
@@ -89,5 +91,5 @@ export function buildSampleSeason(today) {
     ],
   }
 
-  return buildTables({ matches: [...matches, active] })
+  return buildTables({ matches: [...matches, active], settings: OFFICER })
 }

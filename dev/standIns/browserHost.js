@@ -28,4 +28,17 @@ export const browserHost = {
     createElement('a', { href, download: name }).click()
     URL.revokeObjectURL(href)
   },
+
+  /** Opens the browser's print dialog, which can also save `html` as a PDF. */
+  receivePrintJob({ name, html }) {
+    document.getElementById('print-frame')?.remove()
+    const frame = createElement('iframe', {
+      id: 'print-frame',
+      title: name,
+      srcdoc: html,
+      hidden: true,
+    })
+    frame.onload = () => frame.contentWindow.print()
+    document.body.append(frame)
+  },
 }

@@ -8,6 +8,7 @@ export function createMemoryHost() {
     receivedFiles,
     chooseFile: async () => filesToChoose.shift(),
     receiveFile: (file) => receivedFiles.push(file),
+    receivePrintJob: (printJob) => receivedFiles.push(printJob),
     openShelf() {
       const values = new Map()
       return {
