@@ -5,14 +5,13 @@ import { G, Line, Rect, Svg, Text } from 'react-native-svg'
 import { useSelector } from 'react-redux'
 import { SectionTitle } from '../../components'
 import { useFormats } from '../../i18n'
-import { selectCountedMatchesOfYear } from '../../redux'
-import { sumPointsByType } from '../../season'
+import { selectYearPointsByType } from '../../redux/seasonSelectors'
 import { layout } from '../../theme'
 
 const HEIGHT = 144
 const BASELINE = 120
-const TALLEST_BAR = 100
-const BAR_PERCENT = 10
+const MAX_BAR_HEIGHT = 100
+const BAR_WIDTH_PERCENT = 10
 
 const Bar = ({ centre, height, value, label }) => {
   const { colors, fonts } = useTheme()
@@ -23,9 +22,9 @@ const Bar = ({ centre, height, value, label }) => {
     <G>
       {height > 0 && (
         <Rect
-          x={`${centre - BAR_PERCENT / 2}%`}
+          x={`${centre - BAR_WIDTH_PERCENT / 2}%`}
           y={top}
-          width={`${BAR_PERCENT}%`}
+          width={`${BAR_WIDTH_PERCENT}%`}
           height={height}
           rx={3}
           fill={colors.tertiary}
@@ -51,20 +50,20 @@ export const PointsChart = ({ year }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const formats = useFormats()
-  const matches = useSelector((state) => selectCountedMatchesOfYear(state, year))
+  const pointsByType = useSelector((state) => selectYearPointsByType(state, year))
 
-  const bars = sumPointsByType(matches).map(({ matchType, points }) => ({
+  const bars = pointsByType.map(({ matchType, points }) => ({
     points,
     label: t(`matchTypes.${matchType}`),
     value: formats.number(points),
   }))
-  const mostPoints = Math.max(1, ...bars.map(({ points }) => points))
-  const earned = bars
+  const maxPoints = Math.max(1, ...bars.map(({ points }) => points))
+  const barLabels = bars
     .filter(({ points }) => points > 0)
     .map(({ label, value }) => `${label}: ${value}`)
   const summary = t('dashboard.chartSummary', {
     year,
-    bars: earned.join('; ') || t('dashboard.noPoints'),
+    bars: barLabels.join('; ') || t('dashboard.noPoints'),
   })
 
   return (
@@ -77,7 +76,7 @@ export const PointsChart = ({ year }) => {
             <Bar
               key={bar.label}
               centre={((index + 0.5) * 100) / bars.length}
-              height={Math.ceil((points / mostPoints) * TALLEST_BAR)}
+              height={Math.ceil((points / maxPoints) * MAX_BAR_HEIGHT)}
               {...bar}
             />
           ))}

@@ -2,28 +2,31 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { ActionButton, EmptyState, SectionTitle, YearStepper } from '../../components'
-import { selectToday } from '../../redux'
-import { yearOf } from '../../time'
+import { ActionButton, EmptyState, Glyph, SettingsRow, YearStepper } from '../../components'
+import { selectMatches, selectSettings } from '../../redux'
+import { selectCurrentYear } from '../../redux/seasonSelectors'
 import { PointsChart } from './PointsChart'
 import { PointsTotals } from './PointsTotals'
+import { StandingCard } from './StandingCard'
+import { YearFinances } from './YearFinances'
+
+const selectIsStandingVisible = (state) =>
+  selectSettings(state).standingEnabled && selectMatches(state).length > 0
 
 export const YearOverview = ({ hasCompleted }) => {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const thisYear = yearOf(useSelector(selectToday))
-  const [chosenYear, setYear] = useState()
-  const year = chosenYear ?? thisYear
+  const currentYear = useSelector(selectCurrentYear)
+  const isStandingVisible = useSelector(selectIsStandingVisible)
+  const [selectedYear, setSelectedYear] = useState(null)
+  const year = selectedYear ?? currentYear
 
   return (
     <>
-      <YearStepper year={year} onChange={setYear} />
+      <YearStepper year={year} onChange={setSelectedYear} />
       <PointsTotals year={year} />
       {hasCompleted ? (
-        <>
-          <PointsChart year={year} />
-          <SectionTitle title={t('dashboard.completed')} />
-        </>
+        <PointsChart year={year} />
       ) : (
         <EmptyState
           icon="flag-checkered"
@@ -38,6 +41,15 @@ export const YearOverview = ({ hasCompleted }) => {
           />
         </EmptyState>
       )}
+      {isStandingVisible && <StandingCard year={year} />}
+      <SettingsRow
+        icon="file-sign"
+        title={t('workRecord.title')}
+        description={t('workRecord.description', { year })}
+        trailing={<Glyph name="chevron-right" />}
+        onPress={() => navigation.navigate('WorkRecord', { year })}
+      />
+      <YearFinances year={year} />
     </>
   )
 }

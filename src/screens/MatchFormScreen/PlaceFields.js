@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { TouchableRipple } from 'react-native-paper'
-import { Caption, SwitchPicture, TextField } from '../../components'
+import { TextField } from '../../components'
+import { AbroadSwitch } from '../../components/AbroadSwitch'
 import { layout } from '../../theme'
 
 export const PlaceFields = () => {
@@ -17,24 +17,12 @@ export const PlaceFields = () => {
         autoCapitalize="words"
         style={layout.fill}
       />
-      <TouchableRipple
-        role="switch"
-        aria-checked={abroad}
-        borderless
-        onPress={() => onChange(!abroad)}
-        style={styles.abroad}
-      >
-        <View style={styles.abroadContent}>
-          <Caption variant="labelMedium">{t('matchForm.abroad')}</Caption>
-          <SwitchPicture checked={abroad} />
-        </View>
-      </TouchableRipple>
+      <AbroadSwitch checked={abroad} onChange={onChange} style={styles.abroad} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
-  abroad: { borderRadius: 8, paddingHorizontal: 8, paddingVertical: 4, marginTop: 4 },
-  abroadContent: { alignItems: 'center', gap: 4 },
+  abroad: { marginTop: 4 },
 })

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider, useTheme } from 'react-native-paper'
+import { useSelector, useStore } from 'react-redux'
+import { ActionButton, Caption, Glyph, SectionTitle, useServices } from '../../components'
+import { useDataTask } from '../../components/useDataTask'
+import { buildYearFinancesSheet } from '../../formats/reports/finances'
+import { useFormats } from '../../i18n'
+import { selectMatch } from '../../redux'
+import { selectYearEntries, selectYearTotalsByCurrency } from '../../redux/seasonSelectors'
+import { layout } from '../../theme'
+
+const AmountStat = ({ icon, label, amount, currency, tone = 'onSurface' }) => {
+  const { colors } = useTheme()
+  const amountText = useFormats().money(amount, currency)
+  return (
+    <View accessible role="group" aria-label={`${label}: ${amountText}`} style={styles.stat}>
+      <View style={styles.label}>
+        <Glyph name={icon} size={16} color={colors.primary} />
+        <Caption variant="labelMedium">{label}</Caption>
+      </View>
+      <Caption variant="titleMedium" tone={tone} style={layout.figure}>
+        {amountText}
+      </Caption>
+    </View>
+  )
+}
+
+const CurrencyTotals = ({ currency, income, expenses, balance }) => {
+  const { t } = useTranslation()
+  return (
+    <View style={[layout.wrap, layout.inset, styles.totals]}>
+      <AmountStat
+        icon="plus-circle-outline"
+        label={t('yearFinances.income')}
+        amount={income}
+        currency={currency}
+      />
+      <AmountStat
+        icon="minus-circle-outline"
+        label={t('yearFinances.expenses')}
+        amount={expenses}
+        currency={currency}
+      />
+      <AmountStat
+        icon="scale-balance"
+        label={t('finances.balance')}
+        amount={balance}
+        currency={currency}
+        tone={balance > 0 ? 'tertiary' : 'onSurface'}
+      />
+    </View>
+  )
+}
+
+const ShareEntriesButton = ({ year }) => {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const store = useStore()
+  const { reports } = useServices()
+
+  // Reads the store on press, because a subscription would re-render on every match edit.
+  const [shareEntries, isSharing] = useDataTask(() => {
+    const state = store.getState()
+    const entries = selectYearEntries(state, year)
+    const getMatch = (matchId) => selectMatch(state, matchId)
+    return reports.shareCsv(buildYearFinancesSheet({ year, entries, getMatch }, t), formats.region)
+  })
+
+  return (
+    <ActionButton
+      icon="table-arrow-right"
+      label={t('yearFinances.share')}
+      disabled={isSharing}
+      onPress={shareEntries}
+    />
+  )
+}
+
+export const YearFinances = ({ year }) => {
+  const { t } = useTranslation()
+  const totalsByCurrency = useSelector((state) => selectYearTotalsByCurrency(state, year))
+  if (totalsByCurrency.length === 0) return null
+
+  return (
+    <>
+      <SectionTitle
+        title={t('yearFinances.title', { year })}
+        action={<ShareEntriesButton year={year} />}
+      />
+      {totalsByCurrency.map((totals) => (
+        <CurrencyTotals key={totals.currency} {...totals} />
+      ))}
+      <Divider />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  totals: { paddingBottom: 14, rowGap: 4 },
+  stat: { flexGrow: 1, minWidth: '31%' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+})
