@@ -3,6 +3,8 @@ import { textField } from './validation'
 
 // A colon before a digit starts a port, as in localhost:8082.
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i
+// The URL parser also accepts host names that cannot exist, such as "club,example".
+const VALID_HOSTNAME = /^([\p{L}\d._-]+|\[.+\])$/u
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/
 
 export const urlField = textField(2000)
@@ -15,6 +17,7 @@ export function resolveSourceUrl(reference, baseUrl) {
 
   const { protocol, hostname, username, password, href } = new URL(text, baseUrl)
   if (protocol !== 'https:' && protocol !== 'http:') return unreadable('urlInvalid')
+  if (!VALID_HOSTNAME.test(hostname)) return unreadable('urlInvalid')
   if (protocol === 'http:' && !LOOPBACK_HOSTNAME.test(hostname)) return unreadable('urlNotSecure')
   // Credentials would be copied into every backup. An email address also parses as user@host.
   if (username || password) return unreadable('urlHasCredentials')

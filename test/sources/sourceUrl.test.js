@@ -21,6 +21,7 @@ test.each([
   ['ftp://club.example/a', 'urlInvalid'],
   ['file:///matches.json', 'urlInvalid'],
   ['my club', 'urlInvalid'],
+  ['club,example', 'urlInvalid'],
   ['https://', 'urlInvalid'],
   ['info@club.example', 'urlHasCredentials'],
 ])('the input %j is rejected with %s', (input, expectedCode) => {
