@@ -1,1 +1,1 @@
-export const standInAddresses = {}
+export { STAND_IN_SETTINGS as standInAddresses } from './urls'

@@ -2,8 +2,11 @@ import { joinBytes } from './disk'
 
 /** Like File.downloadFileAsync: no timeout, no size cap, and Android leaves a partial file. */
 export async function download({ platform, url, destination, onProgress, signal }) {
-  const response = await fetch(url, { signal })
-  if (!response.ok) throw new Error(`response has status: ${response.status}`)
+  const response = await fetch(url, { signal, credentials: 'omit', cache: 'no-store' })
+  if (!response.ok) {
+    const prefix = platform === 'ios' ? 'response has status' : 'response has status:'
+    throw new Error(`${prefix} ${response.status}`)
+  }
   const totalBytes = Number(response.headers.get('content-length') ?? -1)
   const chunks = []
   let bytesWritten = 0
