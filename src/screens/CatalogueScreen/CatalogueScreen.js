@@ -1,1 +1,20 @@
-export const CatalogueScreen = () => null
+import { useTranslation } from 'react-i18next'
+import { Screen } from '../../components'
+import { SourceLoader } from '../../components/sources/SourceLoader'
+import { fetchCatalogue } from '../../redux/catalogueThunks'
+import { CatalogueList } from './CatalogueList'
+
+/** Fetches on mount, because the tap on "Load federation rulebooks" is the user's request. */
+export const CatalogueScreen = () => {
+  const { t } = useTranslation()
+  return (
+    <Screen back title={t('catalogue.title')}>
+      <SourceLoader
+        fetchOnMount
+        settingName="rulebookCatalogUrl"
+        fetchThunk={fetchCatalogue}
+        renderResult={(catalogue, host) => <CatalogueList {...catalogue} host={host} />}
+      />
+    </Screen>
+  )
+}

@@ -1,1 +1,36 @@
-export const OnlineImportScreen = () => null
+import { useTranslation } from 'react-i18next'
+import { EmptyState, Screen, ScrollBody } from '../../components'
+import { SkippedRows } from '../../components/sources/SkippedRows'
+import { SourceLoader } from '../../components/sources/SourceLoader'
+import { fetchMatchList } from '../../redux/onlineImportThunks'
+import { CandidateList } from './CandidateList'
+
+export const OnlineImportScreen = () => {
+  const { t } = useTranslation()
+
+  function renderMatchList({ matches, skippedRows }, host) {
+    if (matches.length > 0) {
+      return <CandidateList sourceMatches={matches} skippedRows={skippedRows} host={host} />
+    }
+    return (
+      <ScrollBody>
+        <SkippedRows skippedRows={skippedRows} />
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('onlineImport.emptyTitle')}
+          text={t('sources.emptyText', { host })}
+        />
+      </ScrollBody>
+    )
+  }
+
+  return (
+    <Screen back title={t('onlineImport.title')}>
+      <SourceLoader
+        settingName="matchSourceUrl"
+        fetchThunk={fetchMatchList}
+        renderResult={renderMatchList}
+      />
+    </Screen>
+  )
+}
