@@ -16,6 +16,7 @@ export const Toolbar = ({ pageCount, controller, hasHits, onStepHit, onGoToPage 
   const [isPromptOpen, setIsPromptOpen] = useState(false)
   if (!pageCount) return <View style={styles.bar} />
 
+  const pageLabel = t('viewer.pageOf', { page, pageCount })
   const getZoomProps = (direction) => ({
     disabled: !findNextZoom(zoom, direction),
     onPress: () => controller.stepZoom(direction),
@@ -31,8 +32,9 @@ export const Toolbar = ({ pageCount, controller, hasHits, onStepHit, onGoToPage 
     <View style={[layout.column, styles.bar]}>
       <View style={styles.page}>
         <ActionButton
-          label={t('viewer.pageOf', { page, pageCount })}
+          label={pageLabel}
           spokenLabel={t('viewer.goToPage')}
+          accessibilityHint={pageLabel}
           onPress={() => setIsPromptOpen(true)}
         />
       </View>
