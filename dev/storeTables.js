@@ -25,7 +25,7 @@ export async function startHeadlessApp(device) {
   await new Promise((resolve) => {
     persistor.subscribe(resolve)
     storage.subscribe(() => {
-      if (storage.getStatus().problem) resolve()
+      if (storage.getStatus().loadError) resolve()
     })
   })
   return { store, services }
@@ -35,8 +35,8 @@ export async function startHeadlessApp(device) {
 export async function updateStoredState(device, update) {
   const { store, services } = await startHeadlessApp(device)
   try {
-    const { problem } = services.storage.getStatus()
-    if (problem) throw new Error(`The stored state failed to load: ${problem.code}`)
+    const { loadError } = services.storage.getStatus()
+    if (loadError) throw new Error(`The stored state failed to load: ${loadError.code}`)
     await update(store, services)
     await store.dispatch(saveNow())
   } finally {

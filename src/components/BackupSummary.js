@@ -1,7 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { ProgressBar } from 'react-native-paper'
 import { useStore } from 'react-redux'
 import { useFormats, useProblemText } from '../i18n'
 import { compareWithBackup } from '../redux/backupComparison'
@@ -9,18 +8,10 @@ import { joinPresent } from '../text'
 import { layout } from '../theme'
 import { Caption } from './Caption'
 import { IconLine } from './IconLine'
+import { LabelledProgressBar } from './LabelledProgressBar'
 import { Notice } from './Notice'
 import { RowCounts } from './RowCounts'
 import { useStorageStatus } from './useStorageStatus'
-
-const Progress = ({ label, ...bar }) => (
-  <>
-    <Caption>{label}</Caption>
-    <View>
-      <ProgressBar aria-label={label} {...bar} />
-    </View>
-  </>
-)
 
 const Refused = ({ problem: { place, ...problem } }) => {
   const { t } = useTranslation()
@@ -76,8 +67,8 @@ const Contents = ({ tables }) => {
   )
 }
 
-/** Shows what `useBackupImport` gives. */
-export const BackupSummary = ({ source, progress, backup, problem, isReplacing }) => {
+/** Renders the state that `useBackupImport` returns. */
+export const BackupSummary = ({ source, readProgress, backup, error, isReplacing }) => {
   const { t } = useTranslation()
   const { dateTime } = useFormats()
 
@@ -91,9 +82,11 @@ export const BackupSummary = ({ source, progress, backup, problem, isReplacing }
           <Caption>{t('backup.madeAt', { moment: dateTime(backup.exportedAt) })}</Caption>
         )}
       </View>
-      {progress !== undefined && <Progress label={t('backup.checking')} animatedValue={progress} />}
-      {problem && <Refused problem={problem} />}
-      {isReplacing && <Progress label={t('backup.replacing')} indeterminate />}
+      {readProgress !== undefined && (
+        <LabelledProgressBar label={t('backup.checking')} progress={readProgress} />
+      )}
+      {error && <Refused problem={error} />}
+      {isReplacing && <LabelledProgressBar label={t('backup.replacing')} progress={null} />}
       {backup && !isReplacing && <Contents tables={backup.tables} />}
     </View>
   )

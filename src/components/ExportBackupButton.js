@@ -1,12 +1,20 @@
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
-import { exportBackup } from '../redux/dataThunks'
 import { ActionButton } from './buttons'
-import { useDataTask } from './useDataTask'
+import { ExportProgressDialog } from './ExportProgressDialog'
+import { useBackupExport } from './useBackupExport'
 
 export const ExportBackupButton = (props) => {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
-  const [run, isRunning] = useDataTask(() => dispatch(exportBackup()))
-  return <ActionButton label={t('backup.export')} disabled={isRunning} onPress={run} {...props} />
+  const { startExport, cancelExport, isExporting, progress } = useBackupExport()
+  return (
+    <>
+      <ActionButton
+        label={t('backup.export')}
+        disabled={isExporting}
+        onPress={startExport}
+        {...props}
+      />
+      {progress !== null && <ExportProgressDialog progress={progress} onCancel={cancelExport} />}
+    </>
+  )
 }

@@ -29,7 +29,7 @@ const Loaded = ({ children }) => {
 }
 
 const NotLoaded = ({ Recovery }) =>
-  useStorageStatus().problem ? (
+  useStorageStatus().loadError ? (
     <AfterSplash>
       <Recovery />
     </AfterSplash>

@@ -6,31 +6,35 @@ import { useServices } from './services'
 import { useDataTask } from './useDataTask'
 
 /**
- * Reads a picked file or a safety copy, until the component unmounts. Gives `progress`, then
- * `backup` or `problem`, along with `replace` and `isReplacing`.
+ * Reads and validates `source`, a picked file or a safety copy, until the component unmounts.
+ * Returns `readProgress` at first, then `backup` or `error`. `applyBackup` replaces the data.
  */
 export function useBackupImport(source, onReplaced) {
   const { backups } = useServices()
   const dispatch = useDispatch()
-  const [latest, setLatest] = useState({})
-  const reading = latest.source === source ? latest : { source, progress: 0 }
+  const [lastReadState, setLastReadState] = useState({})
+  const readState = lastReadState.source === source ? lastReadState : { source, readProgress: 0 }
 
   useEffect(() => {
-    const leaving = new AbortController()
-    const { signal } = leaving
-    const report = (news) => signal.aborted || setLatest({ source, ...news })
-    backups.read(source, { signal, onProgress: (progress) => report({ progress }) }).then(
-      (backup) => report({ backup }),
-      (error) => report({ problem: problemOf(error) }),
+    const abortController = new AbortController()
+    const { signal } = abortController
+    function setReadState(fields) {
+      if (!signal.aborted) setLastReadState({ source, ...fields })
+    }
+
+    const onProgress = (readProgress) => setReadState({ readProgress })
+    backups.read(source, { signal, onProgress }).then(
+      (backup) => setReadState({ backup }),
+      (error) => setReadState({ error: problemOf(error) }),
     )
-    return () => leaving.abort()
+    return () => abortController.abort()
   }, [backups, source])
 
-  const [replace, isReplacing] = useDataTask(async (t) => {
-    const isSaved = await dispatch(replaceData(reading.backup.tables))
+  const [applyBackup, isReplacing] = useDataTask(async () => {
+    const isSaved = await dispatch(replaceData(readState.backup.tables))
     onReplaced?.()
-    return isSaved && (source.kind ? t('backup.restored') : t('backup.imported'))
+    if (isSaved) return source.kind ? 'backup.restored' : 'backup.imported'
   })
 
-  return { ...reading, replace, isReplacing }
+  return { ...readState, applyBackup, isReplacing }
 }

@@ -5,29 +5,38 @@ import { problemOf } from '../season'
 import { useAnnounce } from './Messages'
 
 /**
- * Returns `[run, isRunning]` for an async task. A second tap does nothing, and a failure is
- * announced. So is a text that the task resolves to. Replacing the data can change the language,
- * so the task gets a `t` that follows it.
+ * Returns `[runTask, isRunning, progress]` for the async `task({ onProgress })`. A call while it
+ * runs is ignored. Its error is announced, and so is the translation key that it resolves to.
+ * `progress` is null until the task reports one.
  */
 export function useDataTask(task) {
   const { t } = useTranslation()
   const announce = useAnnounce()
-  const problemText = useProblemText()
-  const [isRunning, setRunning] = useState(false)
-  const live = useRef({ t, isRunning })
+  const formatError = useProblemText()
+  const [isRunning, setIsRunning] = useState(false)
+  const [progress, setProgress] = useState(null)
+  const isRunningRef = useRef(false)
+
+  // Replacing the data can change the language while the task runs.
+  const translateRef = useRef(t)
   useEffect(() => {
-    live.current.t = t
+    translateRef.current = t
   }, [t])
 
-  async function run() {
-    if (live.current.isRunning) return
-    setRunning((live.current.isRunning = true))
-    const text = await task((key) => live.current.t(key)).catch((error) =>
-      problemText(problemOf(error)),
-    )
-    setRunning((live.current.isRunning = false))
-    if (text) announce(text)
+  async function runTask() {
+    if (isRunningRef.current) return
+    isRunningRef.current = true
+    setIsRunning(true)
+    try {
+      const messageKey = await task({ onProgress: setProgress })
+      if (messageKey) announce(translateRef.current(messageKey))
+    } catch (error) {
+      announce(formatError(problemOf(error)))
+    }
+    isRunningRef.current = false
+    setIsRunning(false)
+    setProgress(null)
   }
 
-  return [run, isRunning]
+  return [runTask, isRunning, progress]
 }

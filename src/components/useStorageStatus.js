@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react'
 import { useServices } from './services'
 
-/** `problem` is why the last load failed. `unsaved` is set while a write fails or stalls. */
+/** `loadError` is why the last load failed. `unsaved` is set while a write fails or stalls. */
 export function useStorageStatus() {
   const { subscribe, getStatus } = useServices().storage
   return useSyncExternalStore(subscribe, getStatus)

@@ -2,21 +2,29 @@ import { TABLE_NAMES } from './tables'
 import { DATA_VERSION } from './versions'
 
 export const BACKUP_APP_NAME = 'RangeClear'
-const ROWS_PER_PIECE = 250
+const ROWS_PER_CHUNK = 250
 
-/** A backup's text, with one row per line, in pieces that are each quick to make. */
-export function* writeBackup(tables, exportedAt) {
-  const heading = { app: BACKUP_APP_NAME, version: DATA_VERSION, exportedAt }
-  yield `${JSON.stringify(heading).slice(0, -1)},\n"settings":${JSON.stringify(tables.settings)}`
+/**
+ * Passes a backup's text, with one row per line, to `writeChunk` in small chunks.
+ * Yields the progress, from 0 to 1.
+ */
+export function* writeBackup(tables, exportedAt, writeChunk) {
+  const header = { app: BACKUP_APP_NAME, version: DATA_VERSION, exportedAt }
+  const unclosedHeader = JSON.stringify(header).slice(0, -1)
+  writeChunk(`${unclosedHeader},\n"settings":${JSON.stringify(tables.settings)}`)
 
+  const totalRowCount = TABLE_NAMES.reduce((sum, name) => sum + tables[name].length, 0)
+  let writtenRowCount = 0
   for (const name of TABLE_NAMES) {
     const rows = tables[name]
-    yield `,\n"${name}":[`
-    for (let start = 0; start < rows.length; start += ROWS_PER_PIECE) {
-      const lines = rows.slice(start, start + ROWS_PER_PIECE).map((row) => JSON.stringify(row))
-      yield `${start ? ',' : ''}\n${lines.join(',\n')}`
+    writeChunk(`,\n"${name}":[`)
+    for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
+      const lines = rows.slice(start, start + ROWS_PER_CHUNK).map((row) => JSON.stringify(row))
+      writeChunk(`${start ? ',' : ''}\n${lines.join(',\n')}`)
+      writtenRowCount += lines.length
+      yield writtenRowCount / totalRowCount
     }
-    yield '\n]'
+    writeChunk('\n]')
   }
-  yield '}\n'
+  writeChunk('}\n')
 }

@@ -31,30 +31,32 @@ export const keepDailyCopy =
       // The older copies stay, and the next change tries again.
     })
 
+/** `sliceOptions` may hold an abort `signal` and an `onProgress` callback. */
 export const exportBackup =
-  () =>
+  (sliceOptions) =>
   async (dispatch, getState, { backups, now }) => {
-    const moment = now()
-    const stamp = { lastBackupAt: moment.toISOString() }
-    await backups.share(withSettings(tablesOf(getState()), stamp), moment)
-    dispatch(settingsChanged(stamp))
+    const exportedAt = now()
+    const settingsChanges = { lastBackupAt: exportedAt.toISOString() }
+    const tables = withSettings(tablesOf(getState()), settingsChanges)
+    await backups.shareBackup(tables, exportedAt, sliceOptions)
+    dispatch(settingsChanged(settingsChanges))
   }
 
-/** Replaces all data, loaded or not, after keeping a safety copy. Resolves to whether it is saved. */
+/** Replaces all data, loaded or not, after writing a safety copy. Resolves to whether it is saved. */
 export const replaceData =
   (tables) =>
   (dispatch, getState, { storage, rehydrated, backups: { inTurn, safetyCopies } }) =>
     inTurn(async () => {
-      const current = storage.getStatus().isOpen ? getState() : await storage.peek()
-      const copy = await safetyCopies.keepReplaced(current && tablesOf(current)).catch(() => {
+      const oldState = storage.getStatus().isOpen ? getState() : await storage.peekState()
+      const copy = await safetyCopies.keepReplaced(oldState && tablesOf(oldState)).catch(() => {
         throw new Refusal('safetyCopyFailed')
       })
 
       dispatch(replaceTables(tables))
-      if (!storage.getStatus().isOpen) storage.startOver()
+      if (!storage.getStatus().isOpen) storage.discardStoredState()
       await rehydrated
       const isSaved = await dispatch(saveNow())
-      // Until then, an older copy may be the only place that holds the new data.
+      // Until `tables` are saved, an older safety copy may be their only persistent source.
       if (isSaved && copy) safetyCopies.dropReplacedBefore(copy)
       return isSaved
     })

@@ -21,10 +21,11 @@ export const en = {
     startEmptyHint: 'Gives up the data that cannot be opened',
     startEmptyTitle: 'Start without your data?',
     startEmptyText:
-      'The data that cannot be opened is erased. Safety copies stay, and you can still restore one in Settings.',
+      'The data that cannot be opened is erased. If there are safety copies, you can still restore the newest one in Settings.',
   },
   backup: {
     export: 'Export backup',
+    writing: 'Writing the backup …',
     lastExport: 'Last export: {{moment}}',
     neverExported: 'You have not exported a backup yet.',
     import: 'Import backup',
@@ -93,6 +94,8 @@ export const en = {
     backupOutgrewImport:
       'This backup is over {{limit}} MB, too large to import. Delete old matches and export again.',
     backupTooLarge: 'It is larger than {{limit}} MB, the limit for a backup.',
+    backupNotPicked:
+      'The file could not be opened. Check that the phone has free space and choose it again.',
     backupUnreadable: 'It could not be read. Choose it again.',
     backupNotText: 'It is not UTF-8 text. Choose the .json file as RangeClear exported it.',
     backupEmpty: 'It is empty. Copy or export the backup again.',
@@ -132,10 +135,11 @@ export const de = {
     startEmptyHint: 'Gibt die Daten auf, die sich nicht öffnen lassen',
     startEmptyTitle: 'Ohne deine Daten beginnen?',
     startEmptyText:
-      'Die Daten, die sich nicht öffnen lassen, werden gelöscht. Sicherheitskopien bleiben, und du kannst sie in den Einstellungen wiederherstellen.',
+      'Die Daten, die sich nicht öffnen lassen, werden gelöscht. Gibt es Sicherheitskopien, kannst du die neueste in den Einstellungen wiederherstellen.',
   },
   backup: {
     export: 'Sicherung exportieren',
+    writing: 'Sicherung wird geschrieben …',
     lastExport: 'Letzter Export: {{moment}}',
     neverExported: 'Du hast noch keine Sicherung exportiert.',
     import: 'Sicherung importieren',
@@ -205,6 +209,8 @@ export const de = {
     backupOutgrewImport:
       'Diese Sicherung hat über {{limit}} MB und ist zu groß für einen Import. Lösche alte Matches und exportiere erneut.',
     backupTooLarge: 'Sie ist größer als {{limit}} MB, die Grenze für eine Sicherung.',
+    backupNotPicked:
+      'Die Datei ließ sich nicht öffnen. Prüfe, ob Speicherplatz frei ist, und wähle sie noch einmal.',
     backupUnreadable: 'Sie ließ sich nicht lesen. Wähle sie noch einmal.',
     backupNotText:
       'Sie ist kein UTF-8-Text. Wähle die .json-Datei, wie RangeClear sie exportiert hat.',

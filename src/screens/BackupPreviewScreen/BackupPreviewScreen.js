@@ -9,27 +9,34 @@ import { GUTTER, layout } from '../../theme'
 
 export const BackupPreviewScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation()
-  const close = () => navigation.isFocused() && navigation.goBack()
-  const pickAnother = usePickBackup((source) => navigation.setParams({ source }))
-  const { replace, ...reading } = useBackupImport(params.source, close)
-  const { backup, problem, isReplacing } = reading
+  function closeScreen() {
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  const pickAnotherFile = usePickBackup((source) => navigation.setParams({ source }))
+  const { applyBackup, ...importState } = useBackupImport(params.source, closeScreen)
+  const { backup, error, isReplacing } = importState
 
   return (
     <Screen back title={params.source.kind ? t('safetyCopies.restore') : t('backup.import')}>
       <ScrollBody padded>
-        <BackupSummary {...reading} />
+        <BackupSummary {...importState} />
       </ScrollBody>
       <Divider />
       <View style={[layout.column, layout.wrap, styles.buttons]}>
-        <ActionButton label={t('common.cancel')} disabled={isReplacing} onPress={close} />
-        {problem ? (
-          <ActionButton mode="contained" label={t('backup.pickAnother')} onPress={pickAnother} />
+        <ActionButton label={t('common.cancel')} disabled={isReplacing} onPress={closeScreen} />
+        {error ? (
+          <ActionButton
+            mode="contained"
+            label={t('backup.pickAnother')}
+            onPress={pickAnotherFile}
+          />
         ) : (
           <ActionButton
             mode="contained"
             label={t('backup.replace')}
             disabled={!backup || isReplacing}
-            onPress={replace}
+            onPress={applyBackup}
           />
         )}
       </View>

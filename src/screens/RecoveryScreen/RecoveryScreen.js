@@ -1,20 +1,30 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch } from 'react-redux'
 import { ActionButton, EmptyState, Screen, ScrollBody, useServices } from '../../components'
 import { useDataTask } from '../../components/useDataTask'
 import { useStorageStatus } from '../../components/useStorageStatus'
 import { useProblemText } from '../../i18n'
-import { WaysBack } from './WaysBack'
+import { startEmpty } from '../../redux/dataThunks'
+import { RecoveryOptions } from './RecoveryOptions'
 
 export const RecoveryScreen = () => {
   const { t } = useTranslation()
-  const problemText = useProblemText()
+  const formatError = useProblemText()
+  const dispatch = useDispatch()
+  const insets = useSafeAreaInsets()
   const { storage } = useServices()
-  const { problem } = useStorageStatus()
-  const [retry, isRetrying] = useDataTask(async () => {
+  const { loadError } = useStorageStatus()
+  const [retryLoad, isRetrying] = useDataTask(async () => {
     await storage.retryLoad()
-    return storage.getStatus().problem && t('recovery.stillFailing')
+    if (storage.getStatus().loadError) return 'recovery.stillFailing'
   })
-  const isTooNew = problem.code === 'storageTooNew'
+  const [discardData, isDiscarding] = useDataTask(async () => {
+    await dispatch(startEmpty())
+  })
+  const isBusy = isRetrying || isDiscarding
+  const isTooNew = loadError.code === 'storageTooNew'
 
   return (
     <Screen title={t('recovery.title')}>
@@ -22,16 +32,17 @@ export const RecoveryScreen = () => {
         <EmptyState
           icon={isTooNew ? 'update' : 'database-alert-outline'}
           title={t('recovery.heading')}
-          text={problemText(problem)}
+          text={formatError(loadError)}
         >
           <ActionButton
             mode="contained"
-            label={isRetrying ? t('storage.loading') : t('common.retry')}
-            disabled={isRetrying}
-            onPress={retry}
+            label={isBusy ? t('storage.loading') : t('common.retry')}
+            disabled={isBusy}
+            onPress={retryLoad}
           />
         </EmptyState>
-        {!isTooNew && <WaysBack disabled={isRetrying} />}
+        {!isTooNew && <RecoveryOptions disabled={isBusy} onStartEmpty={discardData} />}
+        <View style={{ height: insets.bottom }} />
       </ScrollBody>
     </Screen>
   )

@@ -5,23 +5,23 @@ import { useBackupImport } from '../../components/useBackupImport'
 
 export const RestoreDialog = ({ source, onClose }) => {
   const { t } = useTranslation()
-  const { replace, ...reading } = useBackupImport(source)
-  const confirm = !reading.problem && (
+  const { applyBackup, ...importState } = useBackupImport(source)
+  const confirmButton = !importState.error && (
     <ActionButton
       mode="contained"
       label={t('backup.replace')}
-      disabled={!reading.backup || reading.isReplacing}
-      onPress={replace}
+      disabled={!importState.backup || importState.isReplacing}
+      onPress={applyBackup}
     />
   )
 
   return (
     <DialogFrame
       title={source.kind ? t('safetyCopies.restore') : t('backup.import')}
-      actions={confirm}
+      actions={confirmButton}
       onClose={onClose}
     >
-      <BackupSummary {...reading} />
+      <BackupSummary {...importState} />
     </DialogFrame>
   )
 }

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { Caption, ConfirmDialog, SettingsRow } from '../../components'
+import { ExportProgressDialog } from '../../components/ExportProgressDialog'
+import { useBackupExport } from '../../components/useBackupExport'
 import { useDataTask } from '../../components/useDataTask'
 import { usePickBackup } from '../../components/usePickBackup'
 import { useFormats } from '../../i18n'
 import { selectSettings } from '../../redux'
-import { deleteAllData, exportBackup } from '../../redux/dataThunks'
+import { deleteAllData } from '../../redux/dataThunks'
 import { SafetyCopiesDialog } from './SafetyCopiesDialog'
 
 const TaskRow = ({ isRunning, ...row }) => (
@@ -27,29 +29,30 @@ export const DataRows = () => {
   const { lastBackupAt } = useSelector(selectSettings)
   const [dialog, setDialog] = useState(null)
   const closeDialog = () => setDialog(null)
-  const lastExport = lastBackupAt
+  const lastExportText = lastBackupAt
     ? t('backup.lastExport', { moment: dateTime(lastBackupAt) })
     : t('backup.neverExported')
 
-  function preview(source) {
+  function openPreview(source) {
     closeDialog()
     navigation.navigate('BackupPreview', { source })
   }
 
-  const pickBackup = usePickBackup(preview)
-  const [runExport, isExporting] = useDataTask(() => dispatch(exportBackup()))
-  const [deleteAll, isDeleting] = useDataTask(
-    async (t) => (await dispatch(deleteAllData())) && t('deleteAll.done'),
-  )
+  const pickBackup = usePickBackup(openPreview)
+  const { startExport, cancelExport, isExporting, progress } = useBackupExport()
+  const [deleteData, isDeleting] = useDataTask(async () => {
+    const isDeleted = await dispatch(deleteAllData())
+    if (isDeleted) return 'deleteAll.done'
+  })
 
   return (
     <>
       <TaskRow
         icon="tray-arrow-up"
         title={t('backup.export')}
-        description={lastExport}
+        description={lastExportText}
         isRunning={isExporting}
-        onPress={runExport}
+        onPress={startExport}
       />
       <SettingsRow
         icon="tray-arrow-down"
@@ -70,18 +73,21 @@ export const DataRows = () => {
         isRunning={isDeleting}
         onPress={() => setDialog('deleteAll')}
       />
-      {dialog === 'safetyCopies' && <SafetyCopiesDialog onChoose={preview} onClose={closeDialog} />}
+      {progress !== null && <ExportProgressDialog progress={progress} onCancel={cancelExport} />}
+      {dialog === 'safetyCopies' && (
+        <SafetyCopiesDialog onChoose={openPreview} onClose={closeDialog} />
+      )}
       {dialog === 'deleteAll' && (
         <ConfirmDialog
           danger
           title={t('deleteAll.question')}
           text={t('deleteAll.text')}
           confirmLabel={t('common.delete')}
-          onConfirm={deleteAll}
+          onConfirm={deleteData}
           onClose={closeDialog}
         >
           <Caption>{t('deleteAll.whatStays')}</Caption>
-          <Caption>{lastExport}</Caption>
+          <Caption>{lastExportText}</Caption>
         </ConfirmDialog>
       )}
     </>

@@ -4,17 +4,26 @@ import { Refusal } from '../../season'
 import { deleteIfPresent } from '../folders'
 import { runInSlices } from '../runInSlices'
 
+const APPEND_MODE = 'wa'
 const BYTES_PER_DECODE = 256 * 1024
 
-function* appendAll(file, pieces) {
+// On a full disk, iOS crashes in `file.write(text, { append: true })`. A file handle throws.
+async function writeThroughHandle(file, tables, exportedAt, sliceOptions) {
   file.write('')
-  for (const piece of pieces) yield file.write(piece, { append: true })
+  const handle = file.open(APPEND_MODE)
+  const encoder = new TextEncoder()
+  const writeChunk = (text) => handle.writeBytes(encoder.encode(text))
+  try {
+    await runInSlices(writeBackup(tables, exportedAt.toISOString(), writeChunk), sliceOptions)
+  } finally {
+    handle.close()
+  }
 }
 
-/** Leaves no file behind when it fails. */
-export async function writeBackupFile(file, tables, moment, pace) {
+/** Deletes `file` when the write fails or is aborted. `sliceOptions` go to `runInSlices`. */
+export async function writeBackupFile(file, tables, exportedAt, sliceOptions) {
   try {
-    await runInSlices(appendAll(file, writeBackup(tables, moment.toISOString())), pace)
+    await writeThroughHandle(file, tables, exportedAt, sliceOptions)
   } catch {
     deleteIfPresent(file)
     throw new Refusal('backupNotWritten')

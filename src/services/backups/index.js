@@ -22,13 +22,18 @@ export function createBackups(device, { picker, sharing }) {
       return turn
     },
 
-    async share(tables, moment) {
-      const file = new File(cacheFolder(device, 'exports'), 'backup.part')
-      await writeBackupFile(file, tables, moment)
-      const cannotComeBack = isTooLarge(file)
-      const stamp = DateTime.fromJSDate(moment).toISO().slice(0, 19).replace('T', ' ')
-      await sharing.shareFile(`${BACKUP_APP_NAME} ${stamp.replaceAll(':', '')}`, 'json', file)
-      if (cannotComeBack) throw new Refusal('backupOutgrewImport', { limit: LIMIT_MB })
+    /** Shares even a file that is too large to import, and then throws to say so. */
+    async shareBackup(tables, exportedAt, sliceOptions) {
+      // The name is unique because two exports can overlap.
+      const file = new File(cacheFolder(device, 'exports'), `${device.newId()}.part`)
+      await writeBackupFile(file, tables, exportedAt, sliceOptions)
+      // Ends the progress display before the share sheet opens.
+      sliceOptions?.onProgress?.(null)
+      const exceedsImportLimit = isTooLarge(file)
+      const localTime = DateTime.fromJSDate(exportedAt).toISO().slice(0, 19)
+      const timestamp = localTime.replace('T', ' ').replaceAll(':', '')
+      await sharing.shareFile(`${BACKUP_APP_NAME} ${timestamp}`, 'json', file)
+      if (exceedsImportLimit) throw new Refusal('backupOutgrewImport', { limit: LIMIT_MB })
     },
 
     /** Gives `{ uri, name }`, or null when nothing was picked. */

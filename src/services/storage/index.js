@@ -9,82 +9,92 @@ import { joinShards, splitIntoShards } from './shards'
 
 /** The storage engine under redux-persist. docs/storage.md explains the layout. */
 export function createStorage(device) {
-  const rows = createShardRows(device)
-  const saver = createSaver(write, (unsaved) => report({ unsaved }))
+  const shardRows = createShardRows(device)
+  const saver = createSaver(writeState, (unsaved) => updateStatus({ unsaved }))
   const listeners = new Set()
-  let status = { isOpen: false, problem: null, unsaved: false }
-  let saved = null
+  let status = { isOpen: false, loadError: null, unsaved: false }
+  let savedSnapshot = null
   let filesToDelete = []
   let rehydrate
 
-  function report(changes) {
+  function updateStatus(changes) {
     status = { ...status, ...changes }
     listeners.forEach((listener) => listener())
   }
 
-  async function read() {
-    const stored = await rows.read()
-    if (!stored && listSafetyCopies(device).length) throw new Refusal('storageEmpty')
-    if (!stored) return {}
-    const { tables, ranks } = joinShards(stored.shards)
-    return { stored, ranks, state: stateOf(withDefaults(migrateTables(tables, stored.version))) }
+  /** Resolves to `{ commit, state, ranks }`, or to `{}` on the first run. */
+  async function readStoredData() {
+    const commit = await shardRows.readCommit()
+    if (!commit && listSafetyCopies(device).length) throw new Refusal('storageEmpty')
+    if (!commit) return {}
+    const { tables, ranks } = joinShards(commit.shards)
+    const migratedTables = migrateTables(tables, commit.head.version)
+    return { commit, ranks, state: stateOf(withDefaults(migratedTables)) }
   }
 
-  function open(state) {
-    report({ isOpen: true, problem: null })
-    rehydrate?.(state)
+  function openStorage(state) {
+    updateStatus({ isOpen: true, loadError: null })
+    rehydrate(state)
   }
 
-  async function load() {
-    const { stored, ranks, state, error } = await read().catch((cause) => ({ error: cause }))
-    if (status.isOpen) return
-    if (error) return report({ problem: error.problem ?? { code: 'storageUnreadable' } })
-    rows.continueFrom(stored)
-    // Migrated data has no snapshot, so all of it is written again.
-    if (stored?.version === DATA_VERSION) saved = { state, ranks }
-    filesToDelete = stored?.filesToDelete ?? []
-    open(state)
+  async function loadState() {
+    try {
+      const { commit, ranks, state } = await readStoredData()
+      // The user may have replaced the data during a slow read.
+      if (status.isOpen) return
+      shardRows.setBaseCommit(commit)
+      // Migrated data has no snapshot, so every shard is serialized again.
+      if (commit?.head.version === DATA_VERSION) savedSnapshot = { state, ranks }
+      filesToDelete = commit?.head.filesToDelete ?? []
+      openStorage(state)
+    } catch (error) {
+      if (status.isOpen) return
+      updateStatus({ loadError: error.problem ?? { code: 'storageUnreadable' } })
+    }
   }
 
-  async function commit(state, paths) {
-    const { changes, snapshot } = splitIntoShards(state, saved)
-    await rows.write(changes, paths)
-    saved = snapshot
+  async function commitState(state, paths) {
+    const { changes, snapshot } = splitIntoShards(state, savedSnapshot)
+    await shardRows.writeCommit(changes, paths)
+    savedSnapshot = snapshot
   }
 
-  async function write(state) {
+  async function writeState(state) {
     const paths = filesToDelete
-    await commit(state, paths)
+    await commitState(state, paths)
     if (paths.length) {
       deleteOwnFiles(device, paths)
       if (filesToDelete === paths) filesToDelete = []
-      await commit(state, [])
+      await commitState(state, [])
     }
-    await rows.sweep()
+    await shardRows.removeStaleParts()
   }
 
   return {
-    // After a failed read, redux-persist would save the empty state. So it gets no answer
-    // until a load has succeeded or the user has chosen to start over.
+    // After a failed read, redux-persist would save the empty state. So this promise stays pending
+    // until a load has succeeded or the user has chosen to discard the stored state.
     getItem: () =>
       new Promise((resolve) => {
         rehydrate = resolve
-        load()
+        loadState()
       }),
 
-    // redux-persist goes on changing the object that it passes.
+    // redux-persist keeps mutating the object that it passes.
     setItem: (_, state) => saver.save({ ...state }),
 
     saveNow: saver.saveNow,
-    retryLoad: load,
+    retryLoad: loadState,
 
-    /** The stored state if it can be read now, without opening it. */
-    peek: async () => (await read().catch(() => ({}))).state,
+    /** Resolves to the stored state without opening the storage, or to undefined if unreadable. */
+    async peekState() {
+      const { state } = await readStoredData().catch(() => ({}))
+      return state
+    },
 
-    /** Gives up on what is stored: the next save replaces it. */
-    startOver: () => open(),
+    /** Opens the storage without loading it, so that the next save replaces its contents. */
+    discardStoredState: () => openStorage(undefined),
 
-    /** Dooms every file of the app. They go once the next state is stored, even after a kill. */
+    /** Empties the cache. The next commit lists the app's files, which are deleted after it. */
     deleteFilesWithNextSave() {
       emptyCache(device)
       filesToDelete = listOwnPaths(device)

@@ -4,40 +4,48 @@ import { checkRow, Refusal } from '../../season'
 import { SHARD_COUNT } from './shards'
 
 const HEAD_KEY = 'rangeclear/head'
-const PART_PREFIX = 'rangeclear/shard/'
-// After a failed attempt, iOS saves its list of keys again only for a batch with a short value.
-const SHORT_ROW = ['rangeclear/batch', '.']
+const PART_KEY_PREFIX = 'rangeclear/shard/'
+// After a failed attempt, iOS rewrites its key manifest only for a batch with a short value.
+const MANIFEST_FLUSH_ROW = ['rangeclear/batch', '.']
 // iOS replaces a value atomically only while it is longer than 1,024 characters.
-const SHORTEST_HEAD = 1025
+const MIN_HEAD_LENGTH = 1025
 // At most 600 KB in UTF-8. Android cannot read a row over 2 MB.
-const LONGEST_PART = 200_000
+const MAX_PART_LENGTH = 200_000
 const DIGEST_LENGTH = 20
 
-const shardEntry = Joi.array().ordered(
-  Joi.string().required(),
-  Joi.number().integer().min(1).max(10_000).required(),
-)
+// `[digest, partCount]`, or null for an empty shard.
+const shardEntrySchema = Joi.array()
+  .ordered(Joi.string().required(), Joi.number().integer().min(1).max(10_000).required())
+  .allow(null)
 
 const headSchema = Joi.object({
   version: Joi.number().integer().min(1).required(),
-  shards: Joi.array().items(shardEntry.allow(null)).length(SHARD_COUNT).allow(null).required(),
+  shards: Joi.array().items(shardEntrySchema).length(SHARD_COUNT).allow(null).required(),
   filesToDelete: Joi.array().items(Joi.string()).required(),
 }).required()
 
-function cutIntoParts(text) {
+function serializeShard(content) {
+  // A native text decoder may drop U+FEFF at the start of a part as a byte order mark.
+  return JSON.stringify(content).replaceAll('\ufeff', '\\ufeff')
+}
+
+function splitIntoParts(text) {
   const parts = []
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + LONGEST_PART
-    // Half a surrogate pair would not survive the trip through UTF-8.
+  let start = 0
+  while (start < text.length) {
+    let end = start + MAX_PART_LENGTH
+    // Half a surrogate pair cannot be encoded in UTF-8.
     if (text.codePointAt(end - 1) > 0xffff) end--
     parts.push(text.slice(start, end))
+    start = end
   }
   return parts
 }
 
-function keysOf(entry) {
-  const [digest, length] = entry ?? []
-  return Array.from({ length }, (_, part) => `${PART_PREFIX}${digest}/${part}`)
+function getPartKeys(shardEntry) {
+  if (!shardEntry) return []
+  const [digest, partCount] = shardEntry
+  return Array.from({ length: partCount }, (_, index) => `${PART_KEY_PREFIX}${digest}/${index}`)
 }
 
 function parseHead(text) {
@@ -49,87 +57,102 @@ function parseHead(text) {
   }
   if (head?.version > DATA_VERSION) throw new Refusal('storageTooNew')
   if (checkRow(headSchema, head).problems) throw new Refusal('storageDamaged')
+  // The last shard holds the settings, so no commit leaves it empty.
+  if (head.shards?.at(-1) === null) throw new Refusal('storageDamaged')
   return head
 }
 
 /**
- * Shards as AsyncStorage rows. A shard's keys hold the digest of its text, so writing one never
- * harms another, and damage shows. Replacing the head row, which lists them, commits.
+ * Stores shards as AsyncStorage rows. A shard's keys contain the digest of its text, so a write
+ * never overwrites committed data and a read detects corruption. Replacing the head row commits.
  */
 export function createShardRows({ keyValueStorage, sha256 }) {
   const { getAllKeys, getItem, multiGet, multiRemove, multiSet, setItem } = keyValueStorage
-  let entries = Array(SHARD_COUNT).fill(null)
-  let knownHead = null
+  let committedEntries = Array(SHARD_COUNT).fill(null)
+  let committedHeadText = null
   let isFirstRun = false
 
-  const digestOf = async (text) => (await sha256(text)).slice(0, DIGEST_LENGTH)
-  const listPartKeys = async () => (await getAllKeys()).filter((key) => key.startsWith(PART_PREFIX))
+  async function computeDigest(text) {
+    return (await sha256(text)).slice(0, DIGEST_LENGTH)
+  }
 
-  async function readShard(entry, parts) {
-    const text = keysOf(entry)
-      .map((key) => parts.get(key))
-      .join('')
-    if ((await digestOf(text)) !== entry[0]) throw new Refusal('storageDamaged')
+  async function listStoredPartKeys() {
+    return (await getAllKeys()).filter((key) => key.startsWith(PART_KEY_PREFIX))
+  }
+
+  async function parseShard(shardEntry, partsByKey) {
+    if (!shardEntry) return null
+    const [expectedDigest] = shardEntry
+    const parts = getPartKeys(shardEntry).map((key) => partsByKey.get(key))
+    const text = parts.join('')
+    if ((await computeDigest(text)) !== expectedDigest) throw new Refusal('storageDamaged')
     return JSON.parse(text)
+  }
+
+  /** Resolves to the shard's new entry. Skips the write when `content` is already committed. */
+  async function writeShard(shardIndex, content) {
+    const text = serializeShard(content)
+    const parts = splitIntoParts(text)
+    const digest = await computeDigest(text)
+    const shardEntry = [digest, parts.length]
+    const [committedDigest] = committedEntries[shardIndex] ?? []
+    if (digest !== committedDigest) {
+      const rows = getPartKeys(shardEntry).map((key, index) => [key, parts[index]])
+      await multiSet([...rows, MANIFEST_FLUSH_ROW])
+    }
+    return shardEntry
   }
 
   async function writeHead(shards, filesToDelete) {
     const text = JSON.stringify({ version: DATA_VERSION, shards, filesToDelete })
-    if (text === knownHead) return
-    // A write that reports failure may still have landed.
-    knownHead = null
-    await setItem(HEAD_KEY, text.padEnd(SHORTEST_HEAD))
-    knownHead = text
+    if (text === committedHeadText) return
+    // A write that reports failure may still have been applied.
+    committedHeadText = null
+    await setItem(HEAD_KEY, text.padEnd(MIN_HEAD_LENGTH))
+    committedHeadText = text
   }
 
   return {
-    /** Gives `{ version, shards, filesToDelete }`, or null when nothing was ever stored. */
-    async read() {
+    /** Resolves to `{ head, headText, shards }`, or to null when nothing was ever committed. */
+    async readCommit() {
       const text = await getItem(HEAD_KEY)
-      if (text === null && !(await listPartKeys()).length) return null
+      if (text === null && !(await listStoredPartKeys()).length) return null
       const head = parseHead(text)
       if (!head.shards) return null
 
-      const parts = new Map(await multiGet(head.shards.flatMap(keysOf)))
-      const shards = await Promise.all(head.shards.map((entry) => entry && readShard(entry, parts)))
-      return { ...head, shards, entries: head.shards, text: text.trimEnd() }
+      const partsByKey = new Map(await multiGet(head.shards.flatMap(getPartKeys)))
+      const shards = await Promise.all(head.shards.map((entry) => parseShard(entry, partsByKey)))
+      return { head, headText: text.trimEnd(), shards }
     },
 
-    /** Makes later writes build on what `read` gave. */
-    continueFrom(stored) {
-      isFirstRun = !stored
-      if (stored) ({ entries, text: knownHead } = stored)
+    /** Makes later writes relative to `commit`, a result of `readCommit`. */
+    setBaseCommit(commit) {
+      isFirstRun = !commit
+      if (isFirstRun) return
+      committedEntries = commit.head.shards
+      committedHeadText = commit.headText
     },
 
-    async write(changes, filesToDelete) {
-      // The head comes first, so that shards without one always mean damage.
+    /** `changes` maps a shard index to its new content, or to null for an empty shard. */
+    async writeCommit(changes, filesToDelete) {
+      // An empty head is written first, so that shards without a head always mean corruption.
       if (isFirstRun) await writeHead(null, [])
       isFirstRun = false
 
-      const next = [...entries]
-      async function rowsFor([shard, content]) {
-        next[shard] = null
-        if (!content) return []
-        const text = JSON.stringify(content)
-        const parts = cutIntoParts(text)
-        const digest = await digestOf(text)
-        next[shard] = [digest, parts.length]
-        if (digest === entries[shard]?.[0]) return []
-        return keysOf(next[shard]).map((key, part) => [key, parts[part]])
+      // One batch per shard bounds native memory and lets the UI run during a large import.
+      const entries = [...committedEntries]
+      for (const [shardIndex, content] of changes) {
+        entries[shardIndex] = content ? await writeShard(shardIndex, content) : null
       }
-
-      const rows = []
-      for (const change of changes) rows.push(...(await rowsFor(change)))
-      if (rows.length) await multiSet([...rows, SHORT_ROW])
-      await writeHead(next, filesToDelete)
-      entries = next
+      await writeHead(entries, filesToDelete)
+      committedEntries = entries
     },
 
-    /** Removes the rows that the head no longer lists. Safe only straight after a good `write`. */
-    async sweep() {
-      const listed = new Set(entries.flatMap(keysOf))
-      const stale = (await listPartKeys()).filter((key) => !listed.has(key))
-      if (stale.length) await multiRemove(stale)
+    /** Removes the parts that the head does not list. Safe only after a successful `writeCommit`. */
+    async removeStaleParts() {
+      const liveKeys = new Set(committedEntries.flatMap(getPartKeys))
+      const staleKeys = (await listStoredPartKeys()).filter((key) => !liveKeys.has(key))
+      if (staleKeys.length) await multiRemove(staleKeys)
     },
   }
 }

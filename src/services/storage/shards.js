@@ -58,10 +58,18 @@ export function splitIntoShards(state, before) {
   return { changes, snapshot }
 }
 
+/** Concatenates every stored table, including those that only a migration still knows. */
 export function joinShards(shards) {
-  const gather = (name) => [].concat(...shards.map((shard) => shard?.[name] ?? []))
-  const tables = { settings: shards[GENERAL_SHARD].settings, ...perTable(gather) }
-  const ranks = new Map(gather('ranks').map((number, index) => [tables.matches[index].id, number]))
+  const merged = {}
+  for (const shard of shards.slice(0, GENERAL_SHARD).filter(Boolean)) {
+    for (const [name, rows] of Object.entries(shard)) {
+      merged[name] = (merged[name] ?? []).concat(rows)
+    }
+  }
+
+  const { ranks: rankList = [], ...matchTables } = merged
+  const tables = { ...perTable(() => []), ...matchTables, ...shards[GENERAL_SHARD] }
+  const ranks = new Map(tables.matches.map(({ id }, index) => [id, rankList[index]]))
   tables.matches.sort((a, b) => ranks.get(a.id) - ranks.get(b.id))
   return { tables, ranks }
 }

@@ -1,23 +1,18 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
-import { useDispatch } from 'react-redux'
 import { Caption, ConfirmDialog, SectionTitle, SettingsRow, useServices } from '../../components'
 import { SafetyCopyRows } from '../../components/SafetyCopyRows'
-import { useDataTask } from '../../components/useDataTask'
 import { usePickBackup } from '../../components/usePickBackup'
-import { startEmpty } from '../../redux/dataThunks'
 import { layout } from '../../theme'
 import { RestoreDialog } from './RestoreDialog'
 
-export const WaysBack = ({ disabled }) => {
+export const RecoveryOptions = ({ disabled, onStartEmpty }) => {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
   const [copies] = useState(useServices().backups.safetyCopies.list)
   const [source, setSource] = useState(null)
-  const [confirming, setConfirming] = useState(false)
+  const [isConfirming, setIsConfirming] = useState(false)
   const pickBackup = usePickBackup(setSource)
-  const [runStartEmpty] = useDataTask(async () => void (await dispatch(startEmpty())))
 
   return (
     <>
@@ -42,17 +37,17 @@ export const WaysBack = ({ disabled }) => {
         title={t('recovery.startEmpty')}
         description={t('recovery.startEmptyHint')}
         disabled={disabled}
-        onPress={() => setConfirming(true)}
+        onPress={() => setIsConfirming(true)}
       />
       {source && <RestoreDialog source={source} onClose={() => setSource(null)} />}
-      {confirming && (
+      {isConfirming && (
         <ConfirmDialog
           danger
           title={t('recovery.startEmptyTitle')}
           text={t('recovery.startEmptyText')}
           confirmLabel={t('recovery.startEmpty')}
-          onConfirm={runStartEmpty}
-          onClose={() => setConfirming(false)}
+          onConfirm={onStartEmpty}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>
