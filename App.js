@@ -104,12 +104,14 @@ const Shell = ({ persistor }) => {
       documentTitle={{ enabled: false }}
       onStateChange={(state) => setOnTabs(!state?.index)}
     >
-      <Portal.Host>
-        <StorageGate persistor={persistor} Recovery={screens.RecoveryScreen}>
-          <WelcomeOrScreens />
-        </StorageGate>
-        <MessageBar bottom={onTabs ? TAB_BAR_HEIGHT : 0} />
-      </Portal.Host>
+      <CrashBoundary isRoot>
+        <Portal.Host>
+          <StorageGate persistor={persistor} Recovery={screens.RecoveryScreen}>
+            <WelcomeOrScreens />
+          </StorageGate>
+          <MessageBar bottom={onTabs ? TAB_BAR_HEIGHT : 0} />
+        </Portal.Host>
+      </CrashBoundary>
     </NavigationContainer>
   )
 }
