@@ -78,5 +78,10 @@ module.exports = defineConfig([
     files: ['**/*.config.js', '{bench,e2e,plugins,scripts,test}/**', 'dev/server/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.jest },
+    // fast-check documents `import fc from 'fast-check'`.
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
 ])

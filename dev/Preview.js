@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import App from '../App'
 import { layout, lightTheme } from '../src/theme'
 import { DevPanel } from './panel/DevPanel'
-import { standInAddresses } from './server/addresses'
+import { STAND_IN_SETTINGS } from './server/urls'
 
 // Wider than a tablet upright or a phone on its side.
 const DESK_WIDTH = 1000
@@ -15,7 +15,7 @@ export const Preview = ({ controls }) => {
   return (
     <View style={onDesk ? styles.desk : layout.fill}>
       <View style={onDesk ? styles.phone : layout.fill}>
-        {run && <App key={run} device={controls.device} presetSettings={standInAddresses} />}
+        {run && <App key={run} device={controls.device} presetSettings={STAND_IN_SETTINGS} />}
       </View>
       {onDesk && <DevPanel controls={controls} />}
     </View>

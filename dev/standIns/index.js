@@ -30,7 +30,7 @@ export async function createStandInDevice({
     documentPicker: createDocumentPicker({ host, fileSystem }),
     sharing: createSharing({ host, fileSystem }),
     print: createPrint({ host, fileSystem }),
-    netInfo: createNetInfo({ platform }),
+    netInfo: createNetInfo(),
     blobUtil: createBlobUtil(),
     keepAwake: createKeepAwake(),
     linking: createLinking(),

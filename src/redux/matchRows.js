@@ -1,15 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { groupByMatch } from '../formats/tables'
 import { matchDeleted, tablesReplaced } from './actions'
 
 const NO_ROWS = []
 
 export const rowsOf = (rowsByMatch, matchId) => rowsByMatch[matchId] ?? NO_ROWS
-
-function groupByMatch(rows) {
-  const groups = {}
-  for (const row of rows) (groups[row.matchId] ??= []).push(row)
-  return groups
-}
 
 /**
  * A table whose rows belong to matches, kept as `{ [matchId]: rows }` so that

@@ -1,1 +1,0 @@
-export { STAND_IN_SETTINGS as standInAddresses } from './urls'
