@@ -52,6 +52,7 @@ export async function startApp(device) {
   return {
     device,
     services,
+    store,
     dispatch,
     pickFile,
     restoreSource,
