@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises'
+
+/** Taps `buttonName` and answers the file chooser with `content`. */
+export async function chooseBackupFile(page, app, content, buttonName = 'Import backup') {
+  const chooser = page.waitForEvent('filechooser')
+  await app.tap(buttonName)
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) }
+  await (await chooser).setFiles(file)
+}
+
+/** Ends on the Settings tab. */
+export async function importBackup(page, app, content) {
+  await app.openTab('Settings')
+  await chooseBackupFile(page, app, content)
+  // Only the test's timeout applies, because the duration depends on the size of `content`.
+  await app.button('Replace data').click({ timeout: 0 })
+  await app.text('Backup imported').waitFor({ timeout: 0 })
+}
+
+/** Taps the visible "Export backup" button. Resolves to the downloaded file's parsed JSON. */
+export async function exportBackup(page, app) {
+  const download = page.waitForEvent('download')
+  await app.tap('Export backup')
+  return JSON.parse(await readFile(await (await download).path(), 'utf8'))
+}
+
+/** Kills the app and restarts it on the recovery screen. */
+export function restartWithCorruptRow(page) {
+  return page.evaluate(async () => {
+    const { device, restart } = await globalThis.preview
+    await restart(device.keyValueStorage.damageLongestRow)
+  })
+}
+
+export function setWritesFailing(page, isFailing) {
+  return page.evaluate(async (shouldFail) => {
+    const { faults } = (await globalThis.preview).device.keyValueStorage
+    faults.write = shouldFail ? () => 'fail' : null
+  }, isFailing)
+}
+
+/** Makes every component that formats a date throw. Resolves to a function that undoes this. */
+export async function breakDateFormatting(page) {
+  const originalDescriptor = await page.evaluateHandle(() => {
+    const { prototype } = Intl.DateTimeFormat
+    const descriptor = Object.getOwnPropertyDescriptor(prototype, 'format')
+    Object.defineProperty(prototype, 'format', {
+      get() {
+        throw new Error('Simulated rendering error')
+      },
+    })
+    return descriptor
+  })
+  return () =>
+    originalDescriptor.evaluate((descriptor) => {
+      Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', descriptor)
+    })
+}
