@@ -55,7 +55,9 @@ const ExportForm = ({ text, matchIds, inspection: { calendars, usedCalendars }, 
         </View>
       )}
       {errorCode ? <CalendarErrorNotice errorCode={errorCode} /> : <Caption>{text}</Caption>}
-      {isDefaultMissing && <Notice kind="warning" text={t('calendar.defaultMissing')} />}
+      {isDefaultMissing && !errorCode && (
+        <Notice kind="warning" text={t('calendar.defaultMissing')} />
+      )}
       {willMoveEvents && (
         <Notice text={t('calendar.willMove', { calendar: selectedCalendar.title })} />
       )}

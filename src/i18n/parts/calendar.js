@@ -13,7 +13,7 @@ export const en = {
     loading: 'Looking for your calendars…',
     calendars: 'Calendars',
     matchText: 'Each day with a role gets one all-day event.',
-    willMove: 'Events that you exported before move to “{{calendar}}”.',
+    willMove: 'Events already exported will move to “{{calendar}}”.',
     confirm: 'Export',
     exporting: 'Exporting',
     outcomes: {
@@ -102,7 +102,7 @@ export const de = {
     nothingUpcoming:
       'Nichts zu exportieren. Setz ein kommendes Match auf Fix und gib seinen Tagen eine Rolle.',
     deleteEvents: 'Auch die Kalendertermine löschen',
-    deletingEvents: 'Kalendertermine werden gelöscht …',
+    deletingEvents: 'Termine werden gelöscht …',
     deletedWithEvents_zero: 'Match gelöscht. Im Kalender wurden keine Termine gefunden.',
     deletedWithEvents_one: 'Match und sein Kalendertermin gelöscht',
     deletedWithEvents_other: 'Match und {{count}} Kalendertermine gelöscht',
