@@ -69,6 +69,29 @@ test('an export that fails halfway is completed from the same dialog', async ({ 
   expect(await listEventSummaries(page)).toEqual(EXPECTED_EVENTS)
 })
 
+test('an export that is cancelled during the search writes nothing', async ({ app, page }) => {
+  await openMatchToExport(app)
+  await app.tap('Export to calendar')
+  await expect(app.radio(/Personal/)).toBeChecked()
+  await page.evaluate(async () => {
+    const { calendar } = (await globalThis.preview).device
+    const pendingSearch = new Promise((resolve) => (globalThis.resolveSearch = resolve))
+    calendar.getEventsAsync = () => pendingSearch
+  })
+  await app.tapInDialog('Export')
+  await app.tapInDialog('Cancel')
+  await page.evaluate(() => globalThis.resolveSearch([]))
+  await expect(app.text('Export stopped.')).toBeVisible()
+  expect(await listEventSummaries(page)).toEqual([])
+})
+
+test('a match without roles explains what to do before exporting', async ({ app }) => {
+  await app.startWith(buildTables({ matches: [{ name: 'Heide-Cup', roles: ['None'] }] }))
+  await app.openMatch('Heide-Cup')
+  await app.tap('Export to calendar')
+  await expect(app.text('Give at least one day a role')).toBeVisible()
+})
+
 test('a double tap leaves two events for two RO days', async ({ app, page }) => {
   await openMatchToExport(app, { defaultCalendarId: CALENDAR_IDS.shooting })
   await app.tap('Export to calendar')
