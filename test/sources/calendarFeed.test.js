@@ -71,6 +71,18 @@ test('each instance of a recurring event has its own id', () => {
   expect(matches.map(({ externalId }) => externalId)).toEqual(['a 2027-05-03', 'a 2027-06-03'])
 })
 
+test.each(['\r', ' \t\r\n'])('lines may end with %j', (lineEnding) => {
+  const text = `BEGIN:VCALENDAR\n${buildEvent('DTSTART:20270503')}\nEND:VCALENDAR`
+  expect(readMatchList(text.replaceAll('\n', lineEnding)).matches).toMatchObject([
+    { name: 'Cup', startDate: '2027-05-03' },
+  ])
+})
+
+test('a space before a line fold is kept', () => {
+  const { matches } = readEvents(buildEvent('DTSTART:20270503', 'Nordlicht \n Open'))
+  expect(matches[0].name).toBe('Nordlicht Open')
+})
+
 test('a truncated calendar is rejected', () => {
   const text = `BEGIN:VCALENDAR\n${buildEvent('DTSTART:20270503')}\nBEGIN:VEVENT\nSUMM`
   expect(readMatchList(text)).toEqual({ error: { code: 'unreadableSource' } })

@@ -62,6 +62,19 @@ describe('a web page', () => {
     expect(readCatalogue(html)).toEqual({ error: { code: 'unreadableSource' } })
   })
 
+  test('keeps links that cross a chunk boundary', () => {
+    const numbers = Array.from({ length: 1000 }, (_, index) => index)
+    const html = numbers
+      .map((number) => `<a href="${number}.pdf">B&uuml;chse ${number}</a>`)
+      .join('')
+    expect(readCatalogue(html).items).toMatchObject(
+      numbers.map((number) => ({
+        title: `Büchse ${number}`,
+        url: `${CATALOGUE_URL}${number}.pdf`,
+      })),
+    )
+  })
+
   test('has the file name appended to duplicate link texts', () => {
     const html = '<a href="Flinte.pdf">Deutsch</a><a href="B%C3%BCchse.pdf">Deutsch</a>'
     const titles = readCatalogue(html).items.map(({ title }) => title)

@@ -78,6 +78,10 @@ describe('fields', () => {
     expect(readMatch({ venue: { id: 4, name: 'Eichwald' } }).location).toBe('Eichwald')
   })
 
+  test('lose line breaks and control characters', () => {
+    expect(readMatch({ name: 'Heide-Cup\r\n2027\u0000' }).name).toBe('Heide-Cup 2027')
+  })
+
   test('may hold an array of texts', () => {
     expect(readMatch({ Disziplin: ['HG', 'PCC'] }).discipline).toBe('HG, PCC')
   })

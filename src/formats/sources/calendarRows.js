@@ -3,11 +3,20 @@ import { Refusal } from '../../season'
 import { joinPresent } from '../../text'
 import { findLevelInTitle } from './levels'
 
+/** ical.js would read "BEGIN:VEVENT " with its trailing space as another kind of component. */
+function unfoldAndTrimLines(text) {
+  const lines = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/\n[ \t]/g, '')
+    .split('\n')
+  return lines.map((line) => line.trimEnd()).join('\n')
+}
+
 function parseEvents(text) {
   // Required on first use, to keep it out of the app's startup.
   const { Component, parse } = require('ical.js')
   try {
-    const jCal = parse(text)
+    const jCal = parse(unfoldAndTrimLines(text))
     const calendars = Array.isArray(jCal[0]) ? jCal : [jCal]
     return calendars.flatMap((calendar) => new Component(calendar).getAllSubcomponents('vevent'))
   } catch {

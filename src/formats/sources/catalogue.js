@@ -40,7 +40,7 @@ export function* parseCatalogue(body, catalogueUrl, customKeys = {}) {
   const isJson = text.startsWith('[') || text.startsWith('{')
   const rows = isJson
     ? yield* parseJsonCatalogueRows(text, customKeys)
-    : parseHtmlRows(text, catalogueUrl)
+    : yield* parseHtmlRows(text, catalogueUrl)
 
   const { valid, skippedRows } = yield* partitionRows(rows, {
     validateRow: (row) => validateCatalogueRow(row, catalogueUrl),

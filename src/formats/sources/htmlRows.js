@@ -2,6 +2,8 @@ import { Refusal } from '../../season'
 import { resolveSourceUrl } from '../../season/sourceUrl'
 import { findDuplicates, hasEncodingError, normalizeText } from './rows'
 
+const CHUNK_LENGTH = 8192
+
 // Also matches inside a query, as in download.php?file=rules.pdf.
 const PDF_EXTENSION = /\.pdf(?:$|[?&#;])/i
 const GENERIC_LINK_WORDS =
@@ -15,7 +17,7 @@ function isPdfLink({ href = '', type }) {
 }
 
 /** Returns the `links` to PDFs, each `{ href, title, text }`, and the page's `baseHref`. */
-function findPdfLinks(html) {
+function* findPdfLinks(html) {
   // Required on first use, to keep it out of the app's startup.
   const { Parser } = require('htmlparser2')
   const links = []
@@ -41,7 +43,11 @@ function findPdfLinks(html) {
       if (tag === 'a') currentLink = null
     },
   })
-  parser.end(html)
+  for (let offset = 0; offset < html.length; offset += CHUNK_LENGTH) {
+    parser.write(html.slice(offset, offset + CHUNK_LENGTH))
+    yield
+  }
+  parser.end()
   return { links, baseHref }
 }
 
@@ -64,8 +70,8 @@ function buildTitle(url, linkTitle, duplicateTitles) {
 }
 
 /** Parses the PDF links of a web page into catalogue rows, one per URL. */
-export function parseHtmlRows(html, pageUrl) {
-  const { links, baseHref } = findPdfLinks(html)
+export function* parseHtmlRows(html, pageUrl) {
+  const { links, baseHref } = yield* findPdfLinks(html)
   if (links.length === 0) throw new Refusal('unreadableSource')
 
   const baseUrl = resolveSourceUrl(baseHref, pageUrl).value ?? pageUrl

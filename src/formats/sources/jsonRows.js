@@ -74,9 +74,10 @@ export function* parseJsonRows(text, aliasesByField, requiredFields) {
   if (!isObject(json) && !Array.isArray(json)) throw new Refusal('unreadableSource')
 
   const hasField = (value, field) => findMembers(value, aliasesByField[field]).length > 0
-  const isRow = (value) => Object.keys(requiredFields).every((field) => hasField(value, field))
+  const isRow = (value) =>
+    isObject(value) && Object.keys(requiredFields).every((field) => hasField(value, field))
   const entries = findEntries(json, isRow)
-    .map((entry, index) => ({ ...entry, position: index + 1 }))
+    .map(({ key, value }, index) => ({ key, value, position: index + 1 }))
     .filter(({ value }) => !isEmpty(value))
 
   const missingFields = Object.keys(requiredFields).filter(

@@ -1,3 +1,5 @@
+const MAX_LABEL_LENGTH = 200
+
 // The messages of these codes ask the user to correct a form, which is impossible for a source.
 const SOURCE_ERROR_CODES = {
   required: 'sourceValueMissing',
@@ -5,9 +7,12 @@ const SOURCE_ERROR_CODES = {
   notADate: 'sourceDateUnreadable',
 }
 
-/** Composes Unicode characters and collapses whitespace, including line breaks. */
+/** Composes Unicode characters and collapses whitespace and control characters to one space. */
 export function normalizeText(text = '') {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim()
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
 }
 
 /** TextDecoder substitutes U+FFFD for bytes that are not valid UTF-8. */
@@ -47,7 +52,7 @@ export function* partitionRows(rows, { validateRow, idField, labelField }) {
       const [field, error] = Object.entries(errorsByField)[0]
       skippedRows.push({
         position: row.position,
-        label: normalizeText(row[labelField]),
+        label: normalizeText(row[labelField]).slice(0, MAX_LABEL_LENGTH),
         field,
         error: { ...error, code: SOURCE_ERROR_CODES[error.code] ?? error.code },
       })
