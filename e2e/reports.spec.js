@@ -1,5 +1,4 @@
-import { PDFDocument } from 'pdf-lib'
-import { captureCsv, capturePrintedPage } from './support/reports'
+import { captureCsv, capturePrintedPage, printToPdfPages } from './support/reports'
 import { SPECIAL_CHARACTER_NAME, startSeason } from './support/season'
 import { expect, test } from './support/test'
 
@@ -54,13 +53,20 @@ test('a work record of 60 matches prints on several A4 pages', async ({ app, pag
   await startSeason(app, page, Array(60).fill(completedMatch))
   await app.tap('Work record')
   const printedPage = await capturePrintedPage(app, page, 'Share as PDF')
-  const pdf = await PDFDocument.load(await printedPage.pdf({ preferCSSPageSize: true }))
 
-  const pageSizes = pdf
-    .getPages()
-    .map((pdfPage) => `${Math.round(pdfPage.getWidth())} x ${Math.round(pdfPage.getHeight())}`)
+  const pageSizes = (await printToPdfPages(printedPage)).map(({ size }) => size)
   expect(pageSizes.length).toBeGreaterThan(1)
   expect(new Set(pageSizes)).toEqual(new Set(['595 x 842']))
+})
+
+test('a page break does not separate the totals and the signature line', async ({ app, page }) => {
+  // With 60 entries the table ends just above the bottom margin of page 2.
+  await startSeason(app, page, [{ ...activeMatch, finances: Array(60).fill({ amount: 1 }) }])
+  await app.tap(/^Active match/)
+  const printedPage = await capturePrintedPage(app, page, 'Expense claim')
+
+  const lastPage = (await printToPdfPages(printedPage)).at(-1)
+  expect(lastPage.text).toMatch(/Expenses\s*€60\.00.*Signature/)
 })
 
 test('the expense claim prints the match name as text', async ({ app, page }) => {

@@ -18,7 +18,7 @@ const REPORT_CSS = `
   .title div:first-child { font-weight: bold }
   .signature { padding-left: 6pt }
   td.signature { height: 24pt; border-left: 0.5pt solid gray }
-  footer { padding-top: 10pt; break-before: avoid }
+  footer { padding-top: 10pt }
   footer dl { grid-template-columns: auto auto; justify-content: end; gap: 3pt 24pt }
   footer dd { padding-right: 6pt; text-align: right }
   .signature-lines { display: flex; gap: 30pt; margin-top: 44pt }
