@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { sumPoints, sumPointsByType } from '../season'
+import { startingInYear, sumPoints, sumPointsByType } from '../season'
 import { filterByDateRange } from '../season/month'
 import {
   computeStanding,
@@ -23,7 +23,8 @@ import { selectSettings } from './SettingsSlice'
 import { selectToday } from './TodaySlice'
 
 // The Dashboard stays mounted behind other screens. Returning the previous array when its
-// elements are unchanged keeps unrelated edits from re-rendering it.
+// elements are unchanged keeps unrelated edits from re-rendering it. Reselect looks that array
+// up by all inputs but the first, so the input that changes most often comes first.
 const STABLE_ARRAY_OPTIONS = { memoizeOptions: { resultEqualityCheck: shallowEqual } }
 
 const selectYearArgument = (_, year) => year
@@ -57,8 +58,8 @@ export const selectAllYearsPoints = createSelector([selectCountedMatches], sumPo
 export const selectYearPoints = createSelector([selectCountedMatchesOfYear], sumPoints)
 
 export const selectYearPointsByType = createSelector(
-  [selectCountedMatchesOfYear],
-  sumPointsByType,
+  [selectCountedMatches, selectYearArgument],
+  (matches, year) => sumPointsByType(startingInYear(matches, year)),
   {
     memoizeOptions: {
       resultEqualityCheck: (previous, next) =>
@@ -78,8 +79,8 @@ const selectMatchesInStandingYears = createSelector(
 
 /** The matches behind the standing of a year, newest first. */
 export const selectStandingMatches = createSelector(
-  [selectMatchesInStandingYears, (state) => state.matchDays],
-  (matches, days) =>
+  [(state) => state.matchDays, selectMatchesInStandingYears],
+  (days, matches) =>
     matches.filter((match) => hasEarnedOrPlannedPoints(match, rowsOf(days, match.id))).reverse(),
   STABLE_ARRAY_OPTIONS,
 )

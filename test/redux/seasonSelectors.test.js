@@ -35,7 +35,8 @@ beforeEach(() => {
   fixId = store.ids[1]
 })
 
-const selectAll = () => SELECTOR_NAMES.map((name) => store.select(DASHBOARD_SELECTORS[name], 2027))
+const selectAll = (year = 2027) =>
+  SELECTOR_NAMES.map((name) => store.select(DASHBOARD_SELECTORS[name], year))
 
 /** Dispatches `action` and names the selectors whose result is no longer the same reference. */
 function listChangedSelectors(action) {
@@ -54,6 +55,12 @@ test('saving a note recomputes no Dashboard selector', () => {
 })
 
 test('a role change that keeps the points changes no result', () => {
+  expect(listChangedSelectors(assignRole(completedId, 'Both'))).toEqual([])
+})
+
+test('a role change that keeps the points changes no result after another year was selected', () => {
+  selectAll()
+  selectAll(2026)
   expect(listChangedSelectors(assignRole(completedId, 'Both'))).toEqual([])
 })
 
