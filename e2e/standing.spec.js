@@ -21,7 +21,7 @@ test('the Dashboard shows planned points apart from earned points', async ({ app
 test('marking a match as abroad updates the national shortfall', async ({ app, page }) => {
   await openStanding(app)
   await page.getByRole('switch', { name: 'Abroad: Bohemian Open' }).click()
-  await expect(page.getByRole('region', { name: 'Yearly target' })).toContainText(
+  await expect(page.getByRole('region', { name: 'Calendar year' })).toContainText(
     '2 more national points by 31 December',
   )
 })

@@ -1,7 +1,7 @@
 export const en = {
   nextMatch: {
     region: 'Active or next match',
-    title: 'Next match',
+    titles: { Active: 'Active match', Fix: 'Next match', Pending: 'Pending' },
     startsIn_one: 'tomorrow',
     startsIn_other: 'in {{count}} days',
     dayNumber: 'day {{dayNumber}} of {{dayCount}}',
@@ -52,7 +52,7 @@ export const en = {
     coveredByWindow: 'Covered by the four-year window',
     yearShortfall: 'Yearly target: {{shortfall}}',
     coveredByPlanned: 'Your planned matches will cover it.',
-    year: 'Yearly target',
+    year: 'Calendar year',
     window: 'Four-year window',
     windowHint: 'Can make up for a weak year. At most one year may be empty.',
     windowResults: {
@@ -109,6 +109,7 @@ export const en = {
     description: 'Your points of {{year}} as PDF or CSV',
     totalPoints: 'Total points',
     note: 'This record supports the federation’s Work Card. It does not replace it.',
+    incompleteHint: 'Tap a match to add its discipline and your function.',
     emptyTitle: 'No counted matches in {{year}}',
   },
   expenseClaim: {
@@ -141,7 +142,7 @@ export const en = {
 export const de = {
   nextMatch: {
     region: 'Aktives oder nächstes Match',
-    title: 'Nächstes Match',
+    titles: { Active: 'Aktives Match', Fix: 'Nächstes Match', Pending: 'Angefragt' },
     startsIn_one: 'morgen',
     startsIn_other: 'in {{count}} Tagen',
     dayNumber: 'Tag {{dayNumber}} von {{dayCount}}',
@@ -192,7 +193,7 @@ export const de = {
     coveredByWindow: 'Über vier Jahre ausgeglichen',
     yearShortfall: 'Jahresziel: {{shortfall}}',
     coveredByPlanned: 'Deine geplanten Matches reichen dafür.',
-    year: 'Jahresziel',
+    year: 'Kalenderjahr',
     window: 'Vierjahreszeitraum',
     windowHint: 'Kann ein schwaches Jahr ausgleichen. Höchstens ein Jahr darf leer sein.',
     windowResults: {
@@ -249,6 +250,7 @@ export const de = {
     description: 'Deine Punkte {{year}} als PDF oder CSV',
     totalPoints: 'Punkte gesamt',
     note: 'Dieser Nachweis ergänzt die Work Card des Verbands. Er ersetzt sie nicht.',
+    incompleteHint: 'Tippe auf ein Match, um Disziplin und Funktion nachzutragen.',
     emptyTitle: 'Keine gezählten Matches im Jahr {{year}}',
   },
   expenseClaim: {

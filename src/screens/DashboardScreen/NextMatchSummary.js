@@ -33,8 +33,7 @@ export const NextMatchSummary = ({ match }) => {
   const role = useSelector((state) => selectRoleOnDate(state, match.id, date))
 
   const overline = joinPresent([
-    match.status === 'Active' ? t('matchDetail.activePanel') : t('nextMatch.title'),
-    match.status === 'Pending' && t('statuses.Pending'),
+    t(`nextMatch.titles.${match.status}`),
     formatTiming(match, today, t),
   ])
   const dayName = isMatchDay ? t('common.today') : formats.date(date, { weekday: 'short' })

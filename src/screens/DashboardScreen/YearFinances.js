@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Divider, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
 import { useSelector, useStore } from 'react-redux'
 import { ActionButton, Caption, Glyph, SectionTitle, useServices } from '../../components'
 import { useDataTask } from '../../components/useDataTask'
@@ -8,7 +8,7 @@ import { buildYearFinancesSheet } from '../../formats/reports/finances'
 import { useFormats } from '../../i18n'
 import { selectMatch } from '../../redux'
 import { selectYearEntries, selectYearTotalsByCurrency } from '../../redux/seasonSelectors'
-import { layout } from '../../theme'
+import { GUTTER, layout, RADIUS } from '../../theme'
 
 const AmountStat = ({ icon, label, amount, currency, tone = 'onSurface' }) => {
   const { colors } = useTheme()
@@ -28,8 +28,9 @@ const AmountStat = ({ icon, label, amount, currency, tone = 'onSurface' }) => {
 
 const CurrencyTotals = ({ currency, income, expenses, balance }) => {
   const { t } = useTranslation()
+  const backgroundColor = useTheme().colors.surfaceVariant
   return (
-    <View style={[layout.wrap, layout.inset, styles.totals]}>
+    <View style={[layout.wrap, styles.totals, { backgroundColor }]}>
       <AmountStat
         icon="plus-circle-outline"
         label={t('yearFinances.income')}
@@ -91,13 +92,18 @@ export const YearFinances = ({ year }) => {
       {totalsByCurrency.map((totals) => (
         <CurrencyTotals key={totals.currency} {...totals} />
       ))}
-      <Divider />
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  totals: { paddingBottom: 14, rowGap: 4 },
-  stat: { flexGrow: 1, minWidth: '31%' },
+  totals: {
+    marginHorizontal: GUTTER,
+    marginBottom: 8,
+    padding: 12,
+    rowGap: 8,
+    borderRadius: RADIUS,
+  },
+  stat: { flexGrow: 1, minWidth: '30%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 })

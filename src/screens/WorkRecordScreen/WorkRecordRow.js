@@ -15,8 +15,8 @@ export const WorkRecordRow = memo(function WorkRecordRow({ match }) {
   const formats = useFormats()
   const navigation = useNavigation()
   const { level, discipline, functionName, scope } = formatMatchDetails(match, t)
-  const locationLine = joinPresent([match.location, scope])
-  const detailLine = joinPresent([level, discipline, functionName])
+  const locationLine = joinPresent([scope, match.location])
+  const detailLine = joinPresent([level, functionName, discipline])
   const pointsText = formats.number(match.roPoints)
   const labelParts = [
     match.name,

@@ -27,9 +27,17 @@ export const WorkRecordScreen = ({ route }) => {
         primary={{ label: t('workRecord.totalPoints'), points: total }}
         secondary={{ label: t('standing.nationalPoints'), points: national }}
       />
-      <Caption style={styles.note}>{t('workRecord.note')}</Caption>
+      <Caption variant="bodySmall" style={styles.note}>
+        {t('workRecord.note')}
+      </Caption>
       <OfficerIdentityRow />
     </>
+  )
+  const isIncomplete = matches.some((match) => !match.discipline || !match.officerFunction)
+  const incompleteHint = (
+    <Caption variant="bodySmall" style={styles.note}>
+      {t('workRecord.incompleteHint')}
+    </Caption>
   )
   const emptyState = (
     <EmptyState
@@ -46,6 +54,7 @@ export const WorkRecordScreen = ({ route }) => {
         renderItem={renderMatch}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
+        ListFooterComponent={isIncomplete ? incompleteHint : null}
       />
       {matches.length > 0 && <ShareButtons year={year} matches={matches} />}
     </Screen>
