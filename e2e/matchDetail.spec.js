@@ -81,6 +81,12 @@ test('kilometres fill in the amount, and can be corrected later', async ({ app }
   await expect(app.figure('Balance: -€34.60')).toBeVisible()
 })
 
+test('the rate of one entry does not change the default rate', async ({ app }) => {
+  await addFinanceEntry(app, 'Expense', { Kilometres: '100', 'Rate per km': '0,2' })
+  await app.tap('Add entry')
+  await expect(app.field('Rate per km')).toHaveValue('0.30')
+})
+
 test('outside Active the lists are folded and still there', async ({ app }) => {
   await app.radio('Marker').click()
   await expect(app.text('Bahn')).toBeHidden()

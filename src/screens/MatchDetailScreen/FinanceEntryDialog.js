@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { FormDialog } from '../../components'
 import { useFormats } from '../../i18n'
-import { saveFinanceEntry, selectSettings, selectToday, settingsChanged } from '../../redux'
+import { saveFinanceEntry, selectSettings, selectToday } from '../../redux'
 import { checkFinanceForm, DEFAULT_CURRENCY } from '../../season'
 import { FinanceFields } from './FinanceFields'
 
@@ -25,17 +25,12 @@ export const FinanceEntryDialog = ({ match, entries, entry, onClose }) => {
     date: formats.numericDate(entry?.date ?? today),
   }
 
-  function save(input) {
-    dispatch(saveFinanceEntry(match.id, input, entry?.id))
-    if (input.mileage && !entry) dispatch(settingsChanged({ mileageRate: input.mileage.rate }))
-  }
-
   return (
     <FormDialog
       title={entry ? t('finances.edit') : t('finances.add')}
       defaultValues={defaultValues}
       check={(typed) => checkFinanceForm(typed, { matchCurrency, dayFirst: formats.dayFirst })}
-      onSave={save}
+      onSave={(input) => dispatch(saveFinanceEntry(match.id, input, entry?.id))}
       onClose={onClose}
     >
       <FinanceFields isNew={!entry} />
