@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 import { saveNote } from '../redux'
@@ -9,8 +10,11 @@ import { TextField } from './forms/TextField'
 export const NoteDialog = ({ matchId, note = { text: '' }, onSaved, onClose }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  // The selection is controlled only until it first changes, to start the caret at the end.
+  const [selection, setSelection] = useState({ start: note.text.length, end: note.text.length })
+  const releaseSelection = () => setSelection(undefined)
 
-  function save(input) {
+  function handleSave(input) {
     dispatch(saveNote(matchId, input, note.id))
     onSaved?.()
   }
@@ -20,10 +24,18 @@ export const NoteDialog = ({ matchId, note = { text: '' }, onSaved, onClose }) =
       title={note.id ? t('notes.edit') : t('notes.add')}
       defaultValues={{ text: note.text }}
       check={(typed) => checkTyped(noteInputSchema, typed)}
-      onSave={save}
+      onSave={handleSave}
       onClose={onClose}
     >
-      <TextField name="text" label={t('notes.text')} multiline autoFocus />
+      <TextField
+        name="text"
+        label={t('notes.text')}
+        multiline
+        autoFocus
+        selection={selection}
+        onSelectionChange={releaseSelection}
+        onEdit={releaseSelection}
+      />
     </FormDialog>
   )
 }

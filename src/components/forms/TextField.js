@@ -36,7 +36,8 @@ export const TextField = ({ name, label, hint, onEdit, style, ...input }) => {
   )
 }
 
-export const NumberField = (props) => <TextField inputMode="decimal" selectTextOnFocus {...props} />
+// No selectTextOnFocus: Android also selects on the next layout pass, so a key could erase the input.
+export const NumberField = (props) => <TextField inputMode="decimal" {...props} />
 
 const styles = StyleSheet.create({
   outline: { borderRadius: 8 },
