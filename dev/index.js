@@ -1,10 +1,14 @@
 import { registerRootComponent } from 'expo'
+import { enableScreens } from 'react-native-screens'
 import { loadFonts } from './fonts'
 import { Preview } from './Preview'
 import { createPreviewControls } from './previewControls'
 import { createStandInDevice } from './standIns'
 import { browserHost } from './standIns/browserHost'
 import { createPdfComponent } from './standIns/pdf'
+
+// Detaches inactive screens, which is the default on Android and iOS.
+enableScreens()
 
 async function start() {
   const [device] = await Promise.all([createStandInDevice({ host: browserHost }), loadFonts()])
