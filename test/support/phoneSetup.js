@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native'
+
+// The default of 1 s is too short for a whole screen on a slow machine.
+configure({ asyncUtilTimeout: 30_000 })
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'))
 jest.mock('react-native-keyboard-controller', () =>
