@@ -5,7 +5,10 @@ import { checkTyped, optional, pointsField, rule, textField } from './validation
 
 const MAX_TARGET_POINTS = 999
 
-const targetField = pointsField(MAX_TARGET_POINTS)
+// The German federation's requirements for an active Range Officer.
+const DEFAULT_TARGETS = { yearTotal: 5, yearNational: 3, windowTotal: 20, windowNational: 12 }
+
+const targetField = pointsField(MAX_TARGET_POINTS).required()
 
 /** A target that must not exceed the sibling field `totalKey`. */
 function createNationalTargetField(totalKey) {
@@ -14,12 +17,11 @@ function createNationalTargetField(totalKey) {
   )
 }
 
-// The defaults are the German federation's requirements for an active Range Officer.
 const targetsSchema = Joi.object({
-  yearTotal: targetField.default(5),
-  yearNational: createNationalTargetField('yearTotal').default(3),
-  windowTotal: targetField.default(20),
-  windowNational: createNationalTargetField('windowTotal').default(12),
+  yearTotal: targetField,
+  yearNational: createNationalTargetField('yearTotal'),
+  windowTotal: targetField,
+  windowNational: createNationalTargetField('windowTotal'),
 })
 
 const identityFields = {
@@ -30,7 +32,7 @@ const identityFields = {
 export const officerSettingFields = {
   ...identityFields,
   standingEnabled: Joi.boolean().default(true),
-  standingTargets: targetsSchema.default(),
+  standingTargets: targetsSchema.default(DEFAULT_TARGETS),
 }
 
 export function checkTargetsForm(formValues) {
