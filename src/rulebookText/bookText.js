@@ -38,25 +38,31 @@ export function createBookText(index) {
       .filter(({ page, end }) => end <= (pageStarts[page] ?? text.length))
   }
 
-  /** Returns the hit for the rule itself, followed by the other hits for `query`. */
-  function findRuleAndMentions(rule, query) {
-    const start = rule.numberStart
-    const end = start + rule.number.length
-    const isMention = (hit) => hit.end <= start || hit.start >= end
+  /** Returns a hit for each of `rules`, followed by the other hits for `query`. */
+  function findRulesAndMentions(rules, query) {
+    const ruleHits = rules.map(({ numberStart, number }) => ({
+      page: getPage(numberStart),
+      start: numberStart,
+      end: numberStart + number.length,
+      isRule: true,
+    }))
+    const isMention = (hit) =>
+      ruleHits.every(({ start, end }) => hit.end <= start || hit.start >= end)
     const queryHits = findTextHits(query)
     // The query "sp 1.1" identifies Sp 01.01, but matches neither it nor its mentions as text.
-    const hits = queryHits.every(isMention) ? findTextHits(rule.number) : queryHits
-    return [{ page: getPage(start), start, end, isRule: true }, ...hits.filter(isMention)]
+    const hits = queryHits.every(isMention) ? findTextHits(rules[0].number) : queryHits
+    return [...ruleHits, ...hits.filter(isMention)]
   }
 
   function findHits(query) {
-    const rule = ruleTable.findByNumber(query)
-    return rule ? findRuleAndMentions(rule, parseQueryLabel(query).number) : findTextHits(query)
+    const rules = ruleTable.findAllByNumber(query)
+    if (!rules.length) return findTextHits(query)
+    return findRulesAndMentions(rules, parseQueryLabel(query).number)
   }
 
   function findRuleHits(key) {
     const rule = ruleTable.findByKey(key)
-    return rule ? findRuleAndMentions(rule, rule.number) : []
+    return rule ? findRulesAndMentions([rule], rule.number) : []
   }
 
   function describeHit(hit) {
@@ -89,7 +95,7 @@ export function createBookText(index) {
     const ruleText = before + match + after
     const matchRange = { start: before.length, end: before.length + match.length }
     const references = findReferences(ruleText, (number) =>
-      ruleTable.findByNumber(number, rule),
+      ruleTable.resolveReference(number, rule),
     ).filter((reference) => reference.rule !== rule)
     const parent = ruleTable.getParent(rule)
 

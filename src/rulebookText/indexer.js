@@ -2,14 +2,12 @@ import { chooseOutline } from './outline'
 import { arrangeLines } from './pageLines'
 import { packPositions } from './positions'
 import { findStructure } from './rules/findStructure'
-import { createYielder } from './timeSlicing'
 
 /** Increment with every change to extraction or recognition. Older indexes are then rebuilt. */
-export const INDEX_VERSION = 1
+export const INDEX_VERSION = 2
 
 /** Indexes a book page by page. The `pdf` may be closed and reopened between two pages. */
-export function createIndexer() {
-  const yieldIfDue = createYielder()
+export function createIndexer(yieldIfDue) {
   const pageTexts = []
   const pageStarts = []
   const lines = []
@@ -30,10 +28,12 @@ export function createIndexer() {
   }
 
   async function buildIndex(pdf) {
-    const structure = await findStructure(lines, yieldIfDue)
+    const { hasBodyText, ...structure } = await findStructure(lines, yieldIfDue)
+    // A scanner's watermark on each page does not make a scan searchable.
+    const hasText = hasBodyText || (lines.length > 0 && !(await pdf.hasXObjects(1)))
     const outline = chooseOutline(await pdf.readBookmarks(yieldIfDue), structure.headings)
     await yieldIfDue()
-    return { text: pageTexts.join(''), pageStarts, outline, ...structure }
+    return { text: pageTexts.join(''), pageStarts, outline, hasText, ...structure }
   }
 
   return { countPages: () => pageTexts.length, indexNextPage, buildIndex }

@@ -8,7 +8,6 @@ const NOT_INSIDE_NUMBER = '(?<!\\d\\.?)'
 
 const TRANSLITERATIONS = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' }
 const SPELLINGS = {
-  sss: ['sss', 'ßs'],
   ss: ['ss', 'ß'],
   ae: ['ae', 'ä', 'äe'],
   oe: ['oe', 'ö', 'öe'],
@@ -19,7 +18,7 @@ const SPELLINGS = {
 }
 
 const TOKEN = /(\d+(?:[.,]\d+)*)|(\p{L}+)|[^\s-]/gu
-const GRAPHEME = /sss?|[aou]e|./gu
+const GRAPHEME = /s+|[aou]e|./gu
 const INVISIBLE_CHARACTER = /[\u00ad\u200b-\u200f\ufeff]/g
 const MAX_QUERY_LENGTH = 300
 
@@ -45,16 +44,24 @@ export function foldText(text) {
 
 const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
 
+function buildGraphemePattern(grapheme, endsQuery) {
+  // The incomplete query "Schies" already matches "Schießen".
+  if (grapheme === 's' && endsQuery) return '[sß]'
+  if (grapheme.startsWith('sss')) {
+    const minLength = Math.ceil(grapheme.length / 2)
+    return `[sß](?:${LINE_END_HYPHEN}[sß]){${minLength - 1},${grapheme.length - 1}}`
+  }
+  const spellings = SPELLINGS[grapheme]
+  if (!spellings) return grapheme
+  return `(?:${spellings.map((letters) => [...letters].join(LINE_END_HYPHEN)).join('|')})`
+}
+
 function buildWordPattern(word, isLastToken) {
   const graphemes = word.replace(/[äöüß]/g, (letter) => TRANSLITERATIONS[letter]).match(GRAPHEME)
   return graphemes
-    .map((grapheme, index) => {
-      // The incomplete query "Schies" already matches "Schießen".
-      const mayBeIncomplete = grapheme === 's' && isLastToken && index === graphemes.length - 1
-      const spellings = mayBeIncomplete ? ['s', 'ß'] : SPELLINGS[grapheme]
-      if (!spellings) return grapheme
-      return `(?:${spellings.map((letters) => [...letters].join(LINE_END_HYPHEN)).join('|')})`
-    })
+    .map((grapheme, index) =>
+      buildGraphemePattern(grapheme, isLastToken && index === graphemes.length - 1),
+    )
     .join(LINE_END_HYPHEN)
 }
 

@@ -31,3 +31,9 @@ export async function openBook(bytes, options) {
 export async function indexPages(pageTexts, options) {
   return (await openBook(buildPdf(pageTexts, options))).text
 }
+
+/** Resolves to the bytes of the copy that highlights `query` in a result of `openBook`. */
+export async function highlightQuery({ book, text, disk }, query) {
+  const { uri } = await book.highlightHits(text.findHits(query), 0)
+  return disk.read(uri)
+}

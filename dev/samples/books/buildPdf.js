@@ -13,6 +13,7 @@ import {
 const A4 = [595, 842]
 const LEFT = 56
 const TAB = 58
+const COLUMN_WIDTH = 250
 const TOP = 770
 const LINE_HEIGHT = 14
 const LINE_LENGTH = 82
@@ -27,34 +28,35 @@ export function wrapLine(line) {
   return [line.slice(0, breakAt), ...wrapLine(tabs + line.slice(breakAt + 1))]
 }
 
-function write(page, text, { font, ...place }) {
+function drawString(page, text, { font, ...placement }) {
   page.node.setFontDictionary(page.doc.context.obj(font.name), font.ref)
   const style = { font: font.name, color: grayscale(0), ...UPRIGHT }
-  page.pushOperators(...drawText(font.encodeText(text), { ...style, ...place }))
+  page.pushOperators(...drawText(font.encodeText(text), { ...style, ...placement }))
 }
 
-function writeLines(page, text, { regular, bold }) {
+function drawColumn(page, text, left, { regular, bold }) {
   for (const [row, line] of text.split('\n').flatMap(wrapLine).entries()) {
     const style = line.startsWith('# ') ? { font: bold, size: 13 } : { font: regular, size: 10 }
-    for (const [column, cell] of line.replace(/^# /, '').split('\t').entries()) {
-      if (cell) write(page, cell, { x: LEFT + column * TAB, y: TOP - row * LINE_HEIGHT, ...style })
+    const y = TOP - row * LINE_HEIGHT
+    for (const [tabIndex, cell] of line.replace(/^# /, '').split('\t').entries()) {
+      if (cell) drawString(page, cell, { x: left + tabIndex * TAB, y, ...style })
     }
   }
 }
 
-/** Grey stripes, stored uncompressed in `side` × `side` bytes. */
-function drawPicture(page, side) {
+/** Grey stripes, stored uncompressed in `size` × `size` bytes. */
+function drawStripes(page, size) {
   const { context } = page.doc
-  const pixels = new Uint8Array(side * side).fill(255)
-  for (let row = 0; row < side; row += 4) pixels.fill(225, row * side, (row + 1) * side)
-  const picture = context.stream(pixels, {
+  const pixels = new Uint8Array(size * size).fill(255)
+  for (let row = 0; row < size; row += 4) pixels.fill(225, row * size, (row + 1) * size)
+  const image = context.stream(pixels, {
     Subtype: 'Image',
-    Width: side,
-    Height: side,
+    Width: size,
+    Height: size,
     ColorSpace: 'DeviceGray',
     BitsPerComponent: 8,
   })
-  const name = page.node.newXObject('Picture', context.register(picture))
+  const name = page.node.newXObject('Picture', context.register(image))
   page.pushOperators(...drawImage(name, { x: LEFT, y: 70, width: 483, height: 710, ...UPRIGHT }))
 }
 
@@ -89,21 +91,27 @@ function addLink(pdf, { page, url }) {
 }
 
 /**
- * A PDF with one page for each text. In a text, a tab moves to the next column and "# " starts a
- * heading. `header` and `footer` give a line for a page number.
+ * Builds a PDF with one page for each of `pageTexts`. In a text, \t moves to the next tab stop,
+ * \f starts a second column and "# " starts a heading. `header` and `footer` map a page number
+ * to a line. `imageSize` is the width and height in pixels of a background image.
  */
-export async function buildPdf(texts, { header, footer, bookmarks, links = [], imageSize } = {}) {
+export async function buildPdf(
+  pageTexts,
+  { header, footer, bookmarks, links = [], imageSize } = {},
+) {
   const pdf = await PDFDocument.create({ updateMetadata: false })
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica)
   const bold = pdf.embedStandardFont(StandardFonts.HelveticaBold)
 
-  texts.forEach((text, index) => {
+  pageTexts.forEach((pageText, index) => {
     const page = pdf.addPage(A4)
-    if (imageSize) drawPicture(page, imageSize)
+    if (imageSize) drawStripes(page, imageSize)
     // Word processors also put both of these before the page's text.
-    if (header) write(page, header(index + 1), { x: LEFT, y: 808, font: regular, size: 8 })
-    if (footer) write(page, footer(index + 1), { x: LEFT, y: 32, font: regular, size: 8 })
-    writeLines(page, text, { regular, bold })
+    if (header) drawString(page, header(index + 1), { x: LEFT, y: 808, font: regular, size: 8 })
+    if (footer) drawString(page, footer(index + 1), { x: LEFT, y: 32, font: regular, size: 8 })
+    pageText.split('\f').forEach((text, columnIndex) => {
+      drawColumn(page, text, LEFT + columnIndex * COLUMN_WIDTH, { regular, bold })
+    })
   })
   if (bookmarks?.length) addBookmarks(pdf, bookmarks)
   links.forEach((link) => addLink(pdf, link))

@@ -78,6 +78,12 @@ async function readLines(document, pageNumber, yieldIfDue) {
   return collector.lines
 }
 
+/** A scanned page holds its image as an XObject. */
+async function hasXObjects(document, pageNumber) {
+  const { resources } = await document.getPage(pageNumber - 1)
+  return resources.get('XObject')?.size > 0
+}
+
 export async function parsePdf(source, password) {
   try {
     const document = createDocument(source, password)
@@ -90,6 +96,7 @@ export async function parsePdf(source, password) {
     const pdf = {
       pageCount: document.numPages,
       readLines: (page, yieldIfDue) => readLines(document, page, yieldIfDue),
+      hasXObjects: (page) => hasXObjects(document, page),
       readBookmarks: (yieldIfDue) => readBookmarks(document, yieldIfDue),
       writeHighlights: (highlightsByPage, yieldIfDue) =>
         writeHighlights(original, highlightsByPage, yieldIfDue),

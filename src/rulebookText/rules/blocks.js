@@ -21,6 +21,17 @@ function readRuleTitle(lines, index, ruleLines) {
   return isTitleLike(label.rest) && (isEmphasized || isPlainTitle) ? title : null
 }
 
+/** Whether `line` is an outdented item like "20.", which ends the preceding `rule` 19.6. */
+function isNextOuterItem({ label, left, size }, rule) {
+  return (
+    label?.hasPeriod &&
+    label.parts.length === 1 &&
+    rule?.label.parts.length > 1 &&
+    label.parts[0] === rule.label.parts[0] + 1 &&
+    left < rule.left - size
+  )
+}
+
 /**
  * Splits the book into blocks, each of which ends where the next starts. A block has a `start` and
  * a `headingIndex`. A rule's block also has `number`, `numberStart`, `textStart` and `parentIndex`.
@@ -62,7 +73,7 @@ export async function splitIntoBlocks(lines, structure, yieldIfDue) {
       textStart: start + text.length - label.rest.length,
       parentIndex: ruleStack.at(-1)?.index,
     })
-    ruleStack.push({ index: blocks.length - 1, label })
+    ruleStack.push({ index: blocks.length - 1, label, left: line.left })
   }
 
   await forEachYielding(lines, yieldIfDue, (line, index) => {
@@ -72,6 +83,8 @@ export async function splitIntoBlocks(lines, structure, yieldIfDue) {
       blocks.push({ start: line.start, headingIndex: pushHeading(line, headingsByLine.get(line)) })
     } else if (listingStartLines.has(line) && blocks.at(-1).number) {
       blocks.push({ start: line.start })
+    } else if (isNextOuterItem(line, ruleStack.at(-1))) {
+      blocks.push({ start: line.start, headingIndex: blocks.at(-1).headingIndex })
     }
   })
   return { blocks, headings }

@@ -1,8 +1,6 @@
 import {
   CITES_LAW,
   endsInReferenceWord,
-  endsSentence,
-  isTitleLike,
   STARTS_WITH_MONTH,
   STARTS_WITH_SUBSECTION,
   STARTS_WITH_UNIT,
@@ -26,14 +24,11 @@ const SCORES = {
 
 function scorePreviousLine(line, previous) {
   if (line.isSeparated) return SCORES.afterGap
-  if (endsSentence(previous.text)) return SCORES.afterSentence
+  if (line.followsSentence) return SCORES.afterSentence
   if (!endsInReferenceWord(previous.text)) {
     return line.startsParagraph ? SCORES.afterShortLine : SCORES.insideSentence
   }
-  // A title like "General Rules" also ends in a reference word.
-  const followsTitle =
-    previous.isBold || previous.division || isTitleLike(previous.label?.rest ?? '')
-  return line.startsParagraph && followsTitle ? 0 : SCORES.afterReferenceWord
+  return line.startsParagraph ? 0 : SCORES.afterReferenceWord
 }
 
 function scoreFollowingText({ prefix, hasPeriod }, text) {
@@ -43,7 +38,7 @@ function scoreFollowingText({ prefix, hasPeriod }, text) {
   }
   if (prefix === '§' && CITES_LAW.test(text)) return SCORES.beforeUnitOrLaw
   if (hasPeriod && STARTS_WITH_MONTH.test(text)) return SCORES.beforeMonth
-  return startsInLowerCase(text) || /^[),;&/]/.test(text) ? SCORES.beforeLowerCase : 0
+  return startsInLowerCase(text) || /^[),;&/]|^\(\D{4}/.test(text) ? SCORES.beforeLowerCase : 0
 }
 
 /** Scores the evidence that the labelled `line` starts a rule. A positive score means likely. */

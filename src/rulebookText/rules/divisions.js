@@ -1,7 +1,7 @@
 // A division is a part, chapter, section or appendix that is introduced by its keyword.
 
 import { groupBy } from '../arrays'
-import { endsInReferenceWord, endsSentence, isTitleLike, startsInLowerCase } from './textPatterns'
+import { endsInReferenceWord, isTitleLike, startsInLowerCase } from './textPatterns'
 
 // A heading closes all open headings of the same or a greater level.
 const LEVELS = {
@@ -17,6 +17,7 @@ const LEVELS = {
   abschnitt: 2,
 }
 const AMBIGUOUS_KEYWORDS = ['part', 'teil', 'section', 'abschnitt']
+const CONTINUATION_WORD = /\b(cont(inued)?|forts(etzung)?)\b/i
 
 const KEYWORD = `(${Object.keys(LEVELS).join('|')})`
 const ORDINAL = '(\\d+\\.|[ivx]+\\.|(?:ers|zwei|drit|vier|fünf|sechs|sieb|ach|neun|zehn)te[rs])'
@@ -53,7 +54,7 @@ function isDivisionHeading(lines, index, ruleLines) {
   const hasBreakBefore =
     line.isSeparated ||
     previous.page !== line.page ||
-    endsSentence(previous.text) ||
+    line.followsSentence ||
     (line.startsParagraph && !endsInReferenceWord(previous.text))
   const hasBreakAfter = !next || next.startsParagraph || ruleLines.has(next) || line.isBold
   if (!hasBreakBefore || !hasBreakAfter) return false
@@ -63,6 +64,14 @@ function isDivisionHeading(lines, index, ruleLines) {
   return lines
     .slice(index + 1, index + 4)
     .some((later) => later.division || (ruleLines.has(later) && isFirstInGroup(later.label)))
+}
+
+/** A division of several pages may repeat its heading on each, shortened or with "continued". */
+function isRepeatedHeading({ division: { identifier, rest } }, previous) {
+  if (identifier !== previous?.division.identifier) return false
+  const titles = [rest, previous.division.rest].map((title) => title.toLowerCase())
+  const [shorter, longer] = titles.sort((a, b) => a.length - b.length)
+  return longer.startsWith(shorter) || CONTINUATION_WORD.test(rest)
 }
 
 /** Returns the set of `lines` that are division headings, as opposed to references to them. */
@@ -76,10 +85,7 @@ export function findDivisionLines(lines, ruleLines) {
     groups.flatMap((group) => {
       const emphasizedLines = group.filter(({ isEmphasized }) => isEmphasized)
       const headings = emphasizedLines.length >= group.length / 2 ? emphasizedLines : group
-      // An appendix may repeat its heading on each of its pages.
-      return headings.filter(
-        (line, index) => line.division.identifier !== headings[index - 1]?.division.identifier,
-      )
+      return headings.filter((line, index) => !isRepeatedHeading(line, headings[index - 1]))
     }),
   )
 }

@@ -1,8 +1,9 @@
-import { countValuesUpTo, groupBy } from '../arrays'
+import { groupBy } from '../arrays'
 import { forEachYielding } from '../timeSlicing'
 import { scoreCandidate } from './candidateScore'
-import { formatDigits, isDescendant, isSmallNumber } from './labels'
-import { findBestSequence, splitIntoRuns } from './sequence'
+import { removeDuplicates } from './duplicates'
+import { isDescendant, isSmallNumber } from './labels'
+import { findBestSequence, isInitialLabel, splitIntoRuns } from './sequence'
 import { isTitleLike } from './textPatterns'
 
 // A numbering scheme is identified by its label prefix, or is one of these two.
@@ -12,6 +13,7 @@ const INTEGER_SCHEME = 'integer'
 const MIN_RUN_LENGTH = 3
 const MIN_INTEGER_RULE_COUNT = 5
 const MAX_LIST_LENGTH = 40
+const MIN_SCHEME_FRACTION = 0.25
 const MIN_YEAR = 1900
 
 const isPlainInteger = ({ prefix, parts, hasKeyword }) =>
@@ -25,7 +27,7 @@ function getScheme(line, nextCandidate) {
   if (isSmallNumber(label) && isTitleLike(label.rest) && (line.isLarge || hasChild)) {
     return DECIMAL_SCHEME
   }
-  return label.hasPeriod || /^\d{3}\t/.test(line.text) ? INTEGER_SCHEME : null
+  return label.hasPeriod || /^\d{3}[a-z]?$/.test(label.number) ? INTEGER_SCHEME : null
 }
 
 /** List items are also numbered 1., 2., 3. Such numbers are rules only if they span the book. */
@@ -33,14 +35,15 @@ function removeListItems(sequence, otherRuleCount, textLength) {
   const isMainScheme =
     sequence.length >= Math.max(MIN_INTEGER_RULE_COUNT, otherRuleCount * 3) &&
     sequence.at(-1).start - sequence[0].start > textLength / 2 &&
-    isSmallNumber(sequence.at(-1).label)
+    isSmallNumber(sequence[0].label)
   if (isMainScheme) return sequence
 
   const allowsSingleNumbers = otherRuleCount < MAX_LIST_LENGTH || sequence.length > MAX_LIST_LENGTH
   function isRuleRun(run) {
     const [{ label }] = run
     if (isSmallNumber(label)) return run.length > MAX_LIST_LENGTH
-    return run.length > 1 || (allowsSingleNumbers && label.hasPeriod && label.parts[0] < MIN_YEAR)
+    if (!label.hasPeriod) return run.length >= MIN_RUN_LENGTH
+    return run.length > 1 || (allowsSingleNumbers && label.parts[0] < MIN_YEAR)
   }
   return splitIntoRuns(sequence).filter(isRuleRun).flat()
 }
@@ -49,33 +52,31 @@ function removeListItems(sequence, otherRuleCount, textLength) {
 function isRuleSequence(sequence, maxSequenceLength) {
   const hasRun = splitIntoRuns(sequence).some(({ length }) => length >= MIN_RUN_LENGTH)
   const isUnambiguous = sequence.some(({ label }) => label.hasKeyword || label.parts.length > 1)
-  if (!isUnambiguous) return hasRun && sequence.length === maxSequenceLength
-  return hasRun || sequence.length >= maxSequenceLength / 4
+  const isFrequent = sequence.length >= maxSequenceLength * MIN_SCHEME_FRACTION
+  return isUnambiguous ? hasRun || isFrequent : hasRun && isFrequent
 }
 
-/** Of lines with equal numbers, keeps those in the longest runs, or else the best-scoring line. */
-function removeDuplicates(sequence) {
-  const runLengths = new Map()
-  for (const run of splitIntoRuns(sequence)) {
-    for (const line of run) runLengths.set(line, Math.min(run.length, MIN_RUN_LENGTH))
+/** Removes headings like "3" from `sequence` if most rules like 3.1 have no such heading. */
+function removeRareIntegerHeadings(sequence) {
+  let heading
+  let coveredCount = 0
+  for (const { label } of sequence) {
+    if (isPlainInteger(label)) heading = label
+    if (heading && (label === heading || isDescendant(label, heading))) coveredCount++
   }
-  return [...groupBy(sequence, ({ label }) => formatDigits(label)).values()].flatMap((lines) => {
-    const maxRunLength = Math.max(...lines.map((line) => runLengths.get(line)))
-    if (maxRunLength === 1) return lines.sort((a, b) => b.score - a.score)[0]
-    return lines.filter((line) => runLengths.get(line) === maxRunLength)
-  })
+  if (coveredCount >= sequence.length * MIN_SCHEME_FRACTION) return sequence
+  return sequence.filter(({ label }) => !isPlainInteger(label))
 }
 
-/** Plain integers can restart only at 1, and only after a chapter or part heading. */
-function findIntegerSequence(candidates, lines, yieldIfDue) {
-  const divisionStarts = lines.filter(({ division }) => division).map(({ start }) => start)
-  const countDivisions = ({ start }) => countValuesUpTo(divisionStarts, start)
-  return findBestSequence(candidates, yieldIfDue, {
-    canRestart: (previous, line) =>
-      line.label.parts[0] === 1 &&
-      isSmallNumber(previous.label) &&
-      countDivisions(previous) < countDivisions(line),
-  })
+/** A list never continues with 101, and only a chapter or part heading restarts the count. */
+function canIntegerFollow(previous, line) {
+  const [previousNumber, number] = [previous.label.parts[0], line.label.parts[0]]
+  if (number > previousNumber) return isSmallNumber(line.label) || previousNumber > MAX_LIST_LENGTH
+  return (
+    isInitialLabel(line.label) &&
+    isSmallNumber(previous.label) === isSmallNumber(line.label) &&
+    previous.divisionCount < line.divisionCount
+  )
 }
 
 /** Resolves to the set of `lines` that start a numbered rule. */
@@ -94,9 +95,9 @@ export async function findRules(lines, yieldIfDue) {
   let integerSequence = []
   for (const [scheme, members] of groupBy(candidates, (line) => line.scheme)) {
     if (scheme === INTEGER_SCHEME) {
-      integerSequence = await findIntegerSequence(members, lines, yieldIfDue)
+      integerSequence = await findBestSequence(members, yieldIfDue, canIntegerFollow)
     } else if (scheme !== null) {
-      sequences.push(await findBestSequence(members, yieldIfDue))
+      sequences.push(removeRareIntegerHeadings(await findBestSequence(members, yieldIfDue)))
     }
   }
   const integerRules = removeListItems(
@@ -107,8 +108,7 @@ export async function findRules(lines, yieldIfDue) {
 
   await yieldIfDue()
   const maxSequenceLength = Math.max(...[integerRules, ...sequences].map(({ length }) => length))
-  const otherRules = sequences
-    .filter((sequence) => isRuleSequence(sequence, maxSequenceLength))
-    .flatMap(removeDuplicates)
-  return new Set([...otherRules, ...integerRules])
+  const ruleSequences = sequences.filter((sequence) => isRuleSequence(sequence, maxSequenceLength))
+  await yieldIfDue()
+  return new Set([integerRules, ...ruleSequences].flatMap(removeDuplicates))
 }

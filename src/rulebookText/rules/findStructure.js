@@ -9,7 +9,6 @@ import { findMarginLines } from './margins'
 import { annotateParagraphs } from './paragraphs'
 
 const LARGE_FONT_RATIO = 1.12
-const MIN_PAGES_FOR_WATERMARK = 3
 
 /** Returns the font size with the most characters, rounded to half a point. */
 function findBodyFontSize(lines) {
@@ -29,10 +28,13 @@ export async function findStructure(allLines, yieldIfDue) {
   const marginLines = await findMarginLines(allLines, bodyFontSize, yieldIfDue)
   const lines = allLines.filter((line) => !marginLines.has(line))
 
+  let divisionCount = 0
   await forEachYielding(lines, yieldIfDue, (line) => {
     line.isLarge = line.size > bodyFontSize * LARGE_FONT_RATIO
     line.isEmphasized = line.isLarge || line.isBold
     line.division = parseDivision(line.text)
+    if (line.division) divisionCount++
+    line.divisionCount = divisionCount
     line.label = line.division ? null : parseLabel(line.text)
   })
   await annotateParagraphs(lines, yieldIfDue)
@@ -42,8 +44,7 @@ export async function findStructure(allLines, yieldIfDue) {
 
   return {
     ...(await splitIntoBlocks(lines, { ruleLines, headingsByLine, listingStartLines }, yieldIfDue)),
-    // A scan whose only text is the scanner's watermark on each page is not searchable.
-    hasText: lines.length > 0 || allLines.at(-1)?.page < MIN_PAGES_FOR_WATERMARK,
+    hasBodyText: lines.length > 0,
     marginStarts: getStarts([...marginLines]),
     paragraphStarts: getStarts(lines.filter(({ startsParagraph }) => startsParagraph)),
   }

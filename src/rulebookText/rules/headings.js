@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays'
 import { forEachYielding } from '../timeSlicing'
 import { findDivisionLines } from './divisions'
 import { isTitleLike } from './textPatterns'
@@ -6,6 +7,7 @@ import { isTitleLike } from './textPatterns'
 export const SUBHEADING_LEVEL = 3
 
 const FONT_SIZE_TOLERANCE = 0.5
+const MAX_FONT_SIZE_LEVELS = 2
 
 function hasSameFont(line, other) {
   return line.isBold === other.isBold && Math.abs(line.size - other.size) < FONT_SIZE_TOLERANCE
@@ -14,9 +16,11 @@ function hasSameFont(line, other) {
 function continuesOnNextLine(lines, index, rest) {
   const [line, next, afterNext] = lines.slice(index, index + 3)
   if (next?.page !== line.page || next.label || next.division) return false
-  if (!isTitleLike(next.text)) return false
-  if (rest) return line.isEmphasized && hasSameFont(line, next) && !next.isSeparated
-  return next.isEmphasized || !afterNext || afterNext.startsParagraph
+  if (rest) {
+    const isSameParagraph = line.isEmphasized && hasSameFont(line, next) && !next.isSeparated
+    return isSameParagraph && (line.isLarge || isTitleLike(next.text))
+  }
+  return isTitleLike(next.text) && (next.isEmphasized || !afterNext || afterNext.startsParagraph)
 }
 
 /** Reads the title of one or two lines at `index`. `rest` is the text after its number. */
@@ -33,10 +37,33 @@ function isUnnumberedTitle(line, previous, ruleLines) {
   )
 }
 
+/** In a book without numbering, the largest font sizes that recur on several pages are headings. */
+function findHeadingsByFontSize(lines) {
+  const candidates = []
+  lines.forEach((line, index) => {
+    const startsBlock = line.isSeparated || lines[index - 1].page !== line.page
+    if (!line.isLarge || !startsBlock || line.isListingEntry || !isTitleLike(line.text)) return
+    const { title } = readTitle(lines, index, line.text)
+    candidates.push({ line, title, size: Math.round(line.size) })
+  })
+  const headingSizes = [...groupBy(candidates, ({ size }) => size)]
+    .filter(([, group]) => group[0].line.page !== group.at(-1).line.page)
+    .map(([size]) => size)
+    .sort((a, b) => b - a)
+    .slice(0, MAX_FONT_SIZE_LEVELS)
+  return new Map(
+    candidates
+      .filter(({ size }) => headingSizes.includes(size))
+      .map(({ line, title, size }) => [line, { title, level: headingSizes.indexOf(size) }]),
+  )
+}
+
 /** Resolves to a map from the line of each heading that is not a rule to `{ title, level }`. */
 export async function findHeadings(lines, ruleLines, yieldIfDue) {
   await yieldIfDue()
   const divisionLines = findDivisionLines(lines, ruleLines)
+  if (!ruleLines.size && !divisionLines.size) return findHeadingsByFontSize(lines)
+
   const chapterSizes = [...divisionLines]
     .filter((line) => line.isEmphasized)
     .map(({ size }) => size)
@@ -68,7 +95,7 @@ export async function findHeadings(lines, ruleLines, yieldIfDue) {
       hasSeenRule = true
     } else if (isDivision) {
       headings.set(line, { title, level: line.division.level })
-    } else {
+    } else if (!line.division) {
       const level = getUnnumberedLevel(index)
       if (level !== undefined) headings.set(line, { title, level, isUnnumbered: true })
     }

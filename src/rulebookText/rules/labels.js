@@ -1,7 +1,7 @@
 // A label is a rule number as printed: 10.5.1, 412., § 7, Sp 01.01 or Rule 12.
 
 const PREFIX = '§|Art(?:ikel|icle|\\.)|[A-Z](?:[A-Z]{0,3}|[a-z][A-Z]?)'
-export const NUMBER = '\\d{1,4}(?:\\.\\d{1,3})*[a-z]?'
+export const NUMBER = '\\d{1,4}(?:\\.\\d{1,3}){0,7}[a-z]?'
 
 const PRINTED_LABEL = new RegExp(
   `^((?:Rule|RULE|Regel|REGEL)\\s)?((?:(${PREFIX})[\\s.-]?)?(${NUMBER}))([.:]?)(?:\\s|$|(?=[A-ZÄÖÜ][a-zäöü]))`,

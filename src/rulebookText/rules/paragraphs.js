@@ -1,6 +1,6 @@
 import { getQuantile } from '../arrays'
 import { forEachYielding } from '../timeSlicing'
-import { endsSentence, startsInLowerCase } from './textPatterns'
+import { endsInReferenceWord, endsSentence, isTitleLike, startsInLowerCase } from './textPatterns'
 
 const LIST_ITEM = /^([•▪●■–-]|\(?(\d{1,2}|[a-z])\))\s|^(\d{1,2}|[a-z])\.\t/
 const NEIGHBOR_RADIUS = 12
@@ -35,9 +35,16 @@ function isShortLine(lines, index) {
   return line.right + wordWidth + RAGGED_MARGIN_EM * line.size < columnRight
 }
 
+function continuesSentence(line, previous) {
+  if (startsInLowerCase(line.text) || previous.text.endsWith('-')) return true
+  if (!line.label || !endsInReferenceWord(previous.text)) return false
+  // A title like "General Rules" also ends in a reference word.
+  return !(previous.isBold || previous.division || isTitleLike(previous.label?.rest ?? ''))
+}
+
 /**
- * Sets `isSeparated` on each line that follows a vertical gap or a change of font size, and
- * `startsParagraph`, for which a list marker or a short previous line also suffices.
+ * Sets three flags on each line: `followsSentence`; `isSeparated`, after a vertical gap or a change
+ * of font size; and `startsParagraph`, for which a list marker or a short previous line suffices.
  */
 export async function annotateParagraphs(lines, yieldIfDue) {
   const paragraphSpacing = findBodySpacing(lines) * PARAGRAPH_SPACING_RATIO
@@ -48,12 +55,11 @@ export async function annotateParagraphs(lines, yieldIfDue) {
       !previous ||
       Math.abs(line.size - previous.size) > FONT_CHANGE_RATIO * line.size ||
       (line.page === previous.page && getSpacing(line, previous) > paragraphSpacing)
+    line.followsSentence = Boolean(previous) && endsSentence(previous.text)
     line.startsParagraph =
       line.isSeparated ||
       LIST_ITEM.test(line.text) ||
-      (/^\d{1,2}\.\s/.test(line.text) && endsSentence(previous.text)) ||
-      (!startsInLowerCase(line.text) &&
-        !previous.text.endsWith('-') &&
-        isShortLine(lines, index - 1))
+      (/^\d{1,2}\.\s/.test(line.text) && line.followsSentence) ||
+      (!continuesSentence(line, previous) && isShortLine(lines, index - 1))
   })
 }

@@ -9,6 +9,11 @@ const MAX_PREDECESSOR_COUNT = 30
 
 const areInitialParts = (parts) => parts.every((part) => part <= 1)
 
+/** Whether a numbering can start with `label`, as with 1, 1.1, 0.1 and 101. */
+export function isInitialLabel({ parts }) {
+  return areInitialParts([parts[0] % 100, ...parts.slice(1)])
+}
+
 function scoreTransition(previous, label) {
   const level = label.parts.findIndex((part, index) => part !== previous.parts[index])
   if (level === -1) {
@@ -26,9 +31,9 @@ function scoreTransition(previous, label) {
 /**
  * Finds the subsequence of `candidates` with the highest sum of line and transition scores, by
  * dynamic programming. A restart costs more than one line can score, so a single number that is
- * out of order is excluded.
+ * out of order is excluded. `canFollow` can forbid a jump or restart between two lines.
  */
-export async function findBestSequence(candidates, yieldIfDue, { canRestart = () => true } = {}) {
+export async function findBestSequence(candidates, yieldIfDue, canFollow = () => true) {
   const paths = []
   let bestPath = null
 
@@ -37,7 +42,7 @@ export async function findBestSequence(candidates, yieldIfDue, { canRestart = ()
     const recentPaths = paths.slice(-MAX_PREDECESSOR_COUNT)
     for (const previous of bestPath ? [bestPath, ...recentPaths] : recentPaths) {
       const transition = scoreTransition(previous.line.label, line.label)
-      if (transition === RESTART && !canRestart(previous.line, line)) continue
+      if (transition !== SUCCESSOR && !canFollow(previous.line, line)) continue
       const score = previous.score + transition + line.score
       if (score > path.score) Object.assign(path, { score, previous })
     }
@@ -50,14 +55,22 @@ export async function findBestSequence(candidates, yieldIfDue, { canRestart = ()
   return sequence.reverse()
 }
 
-/** Splits `sequence` into runs of consecutive numbers. */
-export function splitIntoRuns(sequence) {
-  const runs = []
+function splitSequence(sequence, isBoundary) {
+  const groups = []
   sequence.forEach((line, index) => {
     const previous = sequence[index - 1]
-    if (previous && scoreTransition(previous.label, line.label) === SUCCESSOR)
-      runs.at(-1).push(line)
-    else runs.push([line])
+    if (!previous || isBoundary(scoreTransition(previous.label, line.label))) groups.push([line])
+    else groups.at(-1).push(line)
   })
-  return runs
+  return groups
+}
+
+/** Splits `sequence` into runs of consecutive numbers. */
+export function splitIntoRuns(sequence) {
+  return splitSequence(sequence, (transition) => transition !== SUCCESSOR)
+}
+
+/** Splits `sequence` into segments of ascending numbers. */
+export function splitAtRestarts(sequence) {
+  return splitSequence(sequence, (transition) => transition === RESTART)
 }

@@ -1,4 +1,5 @@
 import { cacheFolder, deleteIfPresent } from '../folders'
+import { appendBytes } from './fileHandles'
 
 const DIRECTORY_NAME = 'highlighted'
 
@@ -20,7 +21,7 @@ export function createHighlightedCopies(device, originalFile) {
     try {
       await originalFile.copy(copy)
       if (!isCurrent()) return null
-      copy.write(updateBytes, { append: true })
+      appendBytes(copy, updateBytes)
       copies.push(copy)
       if (copies.length > MAX_COPY_COUNT) deleteIfPresent(copies.shift())
       return copy.uri

@@ -10,11 +10,14 @@ import { createStoredBook } from './storedBook'
 export function createBookReader(device) {
   const cachedBooks = new Map()
   const idsBySession = new Map()
+  let unloadAllCount = 0
 
   /** A book opened with a `password` is never cached, so its text is released with its session. */
   async function getStoredBook(id, password) {
+    const initialUnloadAllCount = unloadAllCount
     const files = await getBookFiles(device, id)
-    if (!files.pdf.exists) throw new Refusal('pdfMissing')
+    const wasUnloaded = unloadAllCount !== initialUnloadAllCount
+    if (wasUnloaded || !files.pdf.exists) throw new Refusal('pdfMissing')
     if (password) return createStoredBook(device, files, password)
     if (!cachedBooks.has(id)) cachedBooks.set(id, createStoredBook(device, files))
     return cachedBooks.get(id)
@@ -82,6 +85,7 @@ export function createBookReader(device) {
 
   /** Closes all sessions, stops indexing and releases all text held in memory. */
   function unloadAllBooks() {
+    unloadAllCount++
     for (const id of [...cachedBooks.keys(), ...idsBySession.values()]) unloadBook(id)
   }
 

@@ -1,6 +1,6 @@
 import { INDEX_VERSION } from '../../rulebookText'
 import { deleteIfPresent, privateFolder } from '../folders'
-import { openByteSource } from './pdfFile'
+import { appendBytes, openByteSource } from './fileHandles'
 
 const WRITE_BATCH_BYTES = 250_000
 
@@ -64,8 +64,11 @@ export function createIndexWriter(files, { isMemoryOnly }) {
       batch.set(positions, offset)
       offset += positions.length
     }
-    if (writtenPageCount === 0) deleteIndexFiles(files)
-    files.positions.write(batch, { append: writtenPageCount > 0 })
+    if (writtenPageCount === 0) {
+      deleteIndexFiles(files)
+      files.positions.write('')
+    }
+    appendBytes(files.positions, batch)
     writtenPageCount += bufferedPages.length
     bufferedPages = []
   }

@@ -1,20 +1,6 @@
 import { openPdf } from '../../rulebookText'
 import { Refusal } from '../../season'
-
-const READ_ONLY_MODE = 'r'
-
-/** Opens `file` for random access, so that no read loads the whole file. */
-export function openByteSource(file) {
-  const handle = file.open(READ_ONLY_MODE)
-  return {
-    size: handle.size,
-    readBytes(offset, length) {
-      handle.offset = offset
-      return handle.readBytes(length)
-    },
-    close: () => handle.close(),
-  }
-}
+import { openByteSource } from './fileHandles'
 
 export async function openPdfFile({ getRandomValues }, file, password) {
   if (!file.exists) throw new Refusal('pdfMissing')

@@ -1,10 +1,11 @@
-import { createBookText, createIndexer } from '../../rulebookText'
+import { createBookText, createIndexer, createYielder } from '../../rulebookText'
 import { createIndexWriter, loadIndex } from './indexFiles'
 import { isPasswordRequiredError, openPdfFile } from './pdfFile'
 
 /** One PDF and its index, shared by all concurrent callers. */
 export function createStoredBook(device, files, password) {
   const pendingRequests = new Set()
+  const yieldIfDue = createYielder()
   let pdfPromise = null
   let referenceCount = 0
   let partialIndex = null
@@ -37,7 +38,7 @@ export function createStoredBook(device, files, password) {
   async function buildIndex() {
     const pdf = await acquirePdf()
     partialIndex ??= {
-      indexer: createIndexer(),
+      indexer: createIndexer(yieldIfDue),
       writer: createIndexWriter(files, { isMemoryOnly: Boolean(password) }),
     }
     const { indexer, writer } = partialIndex
@@ -63,7 +64,9 @@ export function createStoredBook(device, files, password) {
     isLoading = true
     try {
       while (pendingRequests.size && !contents) {
+        await yieldIfDue()
         const stored = (await loadIndex(files)) ?? (await buildIndex())
+        await yieldIfDue()
         if (stored) contents = { ...stored, text: createBookText(stored.index) }
       }
       pendingRequests.forEach(({ resolve }) => resolve(contents))

@@ -1,0 +1,25 @@
+const READ_ONLY_MODE = 'r'
+const APPEND_MODE = 'wa'
+
+/** Opens `file` for random access, so that no read loads the whole file. */
+export function openByteSource(file) {
+  const handle = file.open(READ_ONLY_MODE)
+  return {
+    size: handle.size,
+    readBytes(offset, length) {
+      handle.offset = offset
+      return handle.readBytes(length)
+    },
+    close: () => handle.close(),
+  }
+}
+
+/** Uses a handle because `file.write(bytes, { append: true })` crashes iOS if the disk is full. */
+export function appendBytes(file, bytes) {
+  const handle = file.open(APPEND_MODE)
+  try {
+    handle.writeBytes(bytes)
+  } finally {
+    handle.close()
+  }
+}
