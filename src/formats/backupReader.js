@@ -31,9 +31,11 @@ function currentTablesOf(file) {
   return tables
 }
 
-function refuse(problems, place) {
-  const [[field, { code, ...details }]] = Object.entries(problems)
-  throw new Refusal(code, { ...details, place: { ...place, field } })
+function throwFirstFieldError(errorsByField, location) {
+  const [[field, { code, ...details }]] = Object.entries(errorsByField)
+  // Forms convert a typed date first. In a backup, the cause may be its format.
+  const backupCode = code === 'dateDoesNotExist' ? 'backupInvalidDate' : code
+  throw new Refusal(backupCode, { ...details, place: { ...location, field } })
 }
 
 /** Returns a function that takes the valid rows in turn, and gives a row's problems with earlier ones. */
@@ -79,7 +81,7 @@ export function* readBackup(text, newId) {
   const file = parse(text)
   const given = currentTablesOf(file)
   const settings = checkRow(settingsSchema, given.settings)
-  if (settings.problems) refuse(settings.problems, { table: 'settings' })
+  if (settings.problems) throwFirstFieldError(settings.problems, { table: 'settings' })
 
   const tables = { settings: settings.value, ...perTable(() => []) }
   const crossCheck = createCrossCheck()
@@ -91,7 +93,7 @@ export function* readBackup(text, newId) {
       const { value, problems = crossCheck(table, value) } = checkRow(ROW_SCHEMAS[table], row)
       if (problems) {
         const name = [row?.name, row?.title].find((label) => typeof label === 'string')
-        refuse(problems, { table, row: index + 1, name: name?.trim().slice(0, 60) })
+        throwFirstFieldError(problems, { table, row: index + 1, name: name?.trim().slice(0, 60) })
       }
       tables[table].push(value)
       yield ++done / steps

@@ -1,6 +1,7 @@
 import { buildBackupText } from '../../dev/samples/buildBackupText'
 import { buildTables } from '../../dev/samples/buildTables'
 import { buildLargeSeason } from '../../dev/samples/largeSeason'
+import { DATA_VERSION } from '../../src/formats/versions'
 import { startAppWithTables } from '../support/storageApp'
 
 const EXPORT_TIME = '2027-05-03T10:00:00.000Z'
@@ -22,7 +23,7 @@ function expectNoExport() {
 test('an export holds the header and all tables', async () => {
   expect(JSON.parse(await app.exportBackup())).toEqual({
     app: 'RangeClear',
-    version: 1,
+    version: DATA_VERSION,
     exportedAt: EXPORT_TIME,
     ...exportedTables,
   })

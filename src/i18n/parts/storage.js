@@ -104,6 +104,7 @@ export const en = {
     backupNoVersion: 'Its version number is missing or not valid.',
     backupTooNew: 'It comes from a newer version of RangeClear. Update the app first.',
     backupTableMissing: 'This table is missing from the file.',
+    backupInvalidDate: 'It must be a real date, written like 2027-05-03.',
     backupDuplicateId: 'An earlier row has the same id.',
     backupNoSuchMatch: 'It refers to a match that is not in the file.',
     backupNoSuchRulebook: 'It refers to a rulebook that is not in the file.',
@@ -223,6 +224,7 @@ export const de = {
     backupTooNew:
       'Sie stammt von einer neueren Version von RangeClear. Aktualisiere zuerst die App.',
     backupTableMissing: 'Diese Tabelle fehlt in der Datei.',
+    backupInvalidDate: 'Es muss ein gültiges Datum in der Form 2027-05-03 sein.',
     backupDuplicateId: 'Ein früherer Eintrag hat dieselbe ID.',
     backupNoSuchMatch: 'Es verweist auf ein Match, das nicht in der Datei steht.',
     backupNoSuchRulebook: 'Es verweist auf ein Regelwerk, das nicht in der Datei steht.',
