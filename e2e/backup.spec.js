@@ -61,6 +61,15 @@ test.describe('with matches', () => {
     await expect(app.button('Replace data')).toBeEnabled()
   })
 
+  test('a picked file that does not fit on the disk is reported', async ({ page, app }) => {
+    await page.evaluate(async () => {
+      const { device } = await globalThis.preview
+      device.fileSystem.disk.full = true
+    })
+    await chooseBackupFile(page, app, backupText)
+    await expect(app.text('The file could not be opened.')).toBeVisible()
+  })
+
   test('an invalid file is refused with its row, field and cause', async ({ page, app }) => {
     await chooseBackupFile(page, app, backupText.replace('"endDate":"2027', '"endDate":"2026'))
     await expect(page.getByRole('alert')).toContainText(
