@@ -10,7 +10,7 @@ import { settingsSlice } from './SettingsSlice'
 import { teamMembersSlice } from './TeamMembersSlice'
 import { readClock, todaySlice } from './TodaySlice'
 
-const rootReducer = combineSlices(
+export const rootReducer = combineSlices(
   matchesSlice,
   matchDaysSlice,
   teamMembersSlice,
