@@ -17,10 +17,10 @@ export async function importBackup(page, app, content) {
   await app.text('Backup imported').waitFor({ timeout: 0 })
 }
 
-/** Taps the visible "Export backup" button. Resolves to the downloaded file's parsed JSON. */
-export async function exportBackup(page, app) {
+/** Taps `buttonName`. Resolves to the downloaded file's parsed JSON. */
+export async function exportBackup(page, app, buttonName = 'Export backup') {
   const download = page.waitForEvent('download')
-  await app.tap('Export backup')
+  await app.tap(buttonName)
   return JSON.parse(await readFile(await (await download).path(), 'utf8'))
 }
 

@@ -1,7 +1,7 @@
 import { joinBytes } from './disk'
 
 /** Like File.downloadFileAsync: no timeout, no size cap, and Android leaves a partial file. */
-export async function download({ platform, url, destination, onProgress, signal }) {
+export async function downloadFile({ platform, url, destination, onProgress, signal }) {
   const response = await fetch(url, { signal, credentials: 'omit', cache: 'no-store' })
   if (!response.ok) {
     const prefix = platform === 'ios' ? 'response has status' : 'response has status:'

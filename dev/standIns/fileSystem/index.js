@@ -1,5 +1,5 @@
 import { CACHE, DOCUMENTS, joinBytes, NO_BYTES, openDisk, parentOf } from './disk'
-import { download } from './download'
+import { downloadFile } from './download'
 import { openForAppending } from './writeHandle'
 
 const ROOMY_DISK_BYTES = 8e9
@@ -67,7 +67,7 @@ export async function createFileSystem({ platform, shelf }) {
 
   class File extends Entry {
     static downloadFileAsync = (url, destination, options) =>
-      download({ platform, url, destination, ...options })
+      downloadFile({ platform, url, destination, ...options })
 
     constructor(...parts) {
       super()
