@@ -14,6 +14,17 @@ test('picking a hit from the list shows it on its page', async ({ app, books }) 
   await expect(books.getCanvas(3)).toBeInViewport({ ratio: 0.9 })
 })
 
+test('the hit list opens at the current hit', async ({ app, books }) => {
+  await books.startInViewer(await buildPdf(Array(12).fill('Check the holster.')))
+  await books.submitSearch('holster')
+  await app.tap('Previous hit')
+  await app.tap('All hits, 12/12')
+  await expect(app.button(/Page 12/)).toBeInViewport()
+
+  await app.tap('Show from the first hit')
+  await expect(app.button(/Page 2/)).toBeInViewport()
+})
+
 test('submitting a query without hits says so', async ({ app, books }) => {
   await books.startInViewer(await buildHolsterPdf())
   await books.submitSearch('hol.*r')
@@ -93,6 +104,17 @@ test('the outline lists the bookmarks of the file', async ({ app, books }) => {
   await app.tap('Scoring, Page 3')
 
   await expect(books.getCanvas(3)).toBeInViewport({ ratio: 0.9 })
+})
+
+test('indexing runs while the pages show, and resumes after Cancel', async ({ app, books }) => {
+  await books.startInViewer(await buildRulebook({ pageCount: 300 }))
+  await expect(app.text(/of 300 pages read/)).toBeVisible()
+  await expect(books.getCanvas(1)).toBeVisible()
+  await app.tap('Cancel')
+
+  await books.submitSearch('6.1.1')
+  await app.tap('Prepare search')
+  await expect(app.heading('6.1.1', books.card)).toBeVisible({ timeout: 90_000 })
 })
 
 test('a scan shows its pages and says that it cannot be searched', async ({ app, books }) => {

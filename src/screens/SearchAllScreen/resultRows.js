@@ -1,4 +1,5 @@
-const HITS_SHOWN_AT_FIRST = 3
+const PREVIEW_HIT_COUNT = 3
+const MAX_SKIPPED_HIT_COUNT = 12
 
 /** Returns the books with hits for `query`. Those that define the rule precede those that cite it. */
 export function searchBooks(books, query) {
@@ -8,17 +9,29 @@ export function searchBooks(books, query) {
     .sort((a, b) => Boolean(b.hits[0].isRule) - Boolean(a.hits[0].isRule))
 }
 
-/** One flat list: per book a heading, its first hits, and a row that unfolds the rest. */
-export function listResultRows(found, unfoldedIds) {
-  return found.flatMap((book) => {
+/** The preview starts at the first hit inside a rule, so that the contents page does not fill it. */
+function findPreviewStart({ text, hits }) {
+  const index = hits.slice(0, MAX_SKIPPED_HIT_COUNT).findIndex((hit) => text.describeHit(hit).rule)
+  return Math.max(index, 0)
+}
+
+/** Returns for each book a heading row and its hit rows, or a preview of them and a 'more' row. */
+export function listResultRows(results, expandedIds) {
+  return results.flatMap((book) => {
     const { id, hits } = book
-    const showsAll =
-      found.length === 1 || unfoldedIds.includes(id) || hits.length <= HITS_SHOWN_AT_FIRST + 1
-    const shown = showsAll ? hits : hits.slice(0, HITS_SHOWN_AT_FIRST)
+    const isExpanded =
+      results.length === 1 || expandedIds.includes(id) || hits.length <= PREVIEW_HIT_COUNT + 1
+    const startIndex = isExpanded ? 0 : findPreviewStart(book)
+    const visibleHits = isExpanded ? hits : hits.slice(startIndex, startIndex + PREVIEW_HIT_COUNT)
     return [
       { kind: 'heading', key: id, book },
-      ...shown.map((_, index) => ({ kind: 'hit', key: `${id} ${index}`, book, index })),
-      ...(showsAll ? [] : [{ kind: 'more', key: `${id} more`, book }]),
+      ...visibleHits.map(({ start }, offset) => ({
+        kind: 'hit',
+        key: `${id} ${start}`,
+        book,
+        index: startIndex + offset,
+      })),
+      ...(isExpanded ? [] : [{ kind: 'more', key: `${id} more`, book }]),
     ]
   })
 }

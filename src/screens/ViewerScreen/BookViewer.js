@@ -21,6 +21,9 @@ import { useRecentSearches } from './useRecentSearches'
 import { useSearch } from './useSearch'
 import { useStarredRules } from './useStarredRules'
 
+// A split screen can be wider than high, and still too narrow for the search box and the toolbar.
+const MIN_LANDSCAPE_WIDTH = 560
+
 /** The user can type before `book` and its text have loaded; the hits appear once they have. */
 export const BookViewer = ({ rulebook, book, password, matchId, initialSearch }) => {
   const { t } = useTranslation()
@@ -72,6 +75,11 @@ export const BookViewer = ({ rulebook, book, password, matchId, initialSearch })
   }
   useBackButton(getBackAction())
 
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout
+    setIsLandscape(width > height && width >= MIN_LANDSCAPE_WIDTH)
+  }
+
   const toolbar = (
     <Toolbar
       pageCount={book?.pageCount}
@@ -93,10 +101,7 @@ export const BookViewer = ({ rulebook, book, password, matchId, initialSearch })
 
   return (
     <Screen back title={rulebook.title} actions={outlineAction}>
-      <View
-        style={layout.fill}
-        onLayout={({ nativeEvent: { layout: size } }) => setIsLandscape(size.width > size.height)}
-      >
+      <View style={layout.fill} onLayout={handleLayout}>
         <SearchRow
           search={search}
           autoFocus={Boolean(matchId)}
@@ -139,9 +144,10 @@ export const BookViewer = ({ rulebook, book, password, matchId, initialSearch })
           )}
           {panel === 'hits' && (
             <HitList
+              key={search.query}
               text={text}
               search={search}
-              onPick={closePanelThen(search.selectHit)}
+              onSelect={closePanelThen(search.selectHit)}
               onClose={closePanel}
             />
           )}

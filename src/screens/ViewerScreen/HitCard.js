@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -6,8 +6,8 @@ import { ActionButton, Caption, IconAction } from '../../components'
 import { Excerpt } from '../../components/bookWords'
 import { joinPresent } from '../../text'
 import { GUTTER, layout, RADIUS, TOUCH_SIZE } from '../../theme'
-import { CiteAction } from './CiteAction'
 import { StarAction } from './StarAction'
+import { useRuleNote } from './useRuleNote'
 import { WholeRule } from './WholeRule'
 
 /** The current hit at reading size: in its sentence, in its whole rule, or collapsed. */
@@ -15,18 +15,30 @@ export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const { hit, cardMode, origin, setCardMode } = search
+  const scrollView = useRef(null)
 
   const { sentence, section, rule } = useMemo(() => {
     const description = text.describeHit(hit)
     return { ...description, rule: description.rule && text.getRule(description.rule.key, hit) }
   }, [text, hit])
+  const { canAddNote, startNote, noteDialog } = useRuleNote({ rulebook, rule, matchId })
 
   const pageLabel = t('viewer.page', { page: hit.page })
   const showPageProps = {
-    icon: 'arrow-collapse-down',
+    icon: 'file-document-outline',
     label: t('viewer.showPage'),
     onPress: () => setCardMode('collapsed'),
   }
+
+  const ruleActions = cardMode === 'rule' && (
+    <>
+      <StarAction rulebook={rulebook} rule={rule} />
+      {canAddNote && (
+        <ActionButton icon="note-plus-outline" label={t('viewer.addToNotes')} onPress={startNote} />
+      )}
+      <ActionButton {...showPageProps} />
+    </>
+  )
 
   const headerActions = {
     collapsed: (
@@ -55,7 +67,7 @@ export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
   }
 
   return (
-    <View style={[styles.overlay, isLandscape && styles.landscapeOverlay]}>
+    <View style={styles.overlay}>
       <View
         role="region"
         aria-label={t('viewer.currentHit')}
@@ -76,22 +88,30 @@ export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
             {rule?.number ?? pageLabel}
           </Caption>
           {headerActions[cardMode]}
+          {isLandscape && ruleActions}
         </View>
         {cardMode !== 'collapsed' && (
           <ScrollView
             key={`${hit.start} ${cardMode}`}
+            ref={scrollView}
             tabIndex={0}
             persistentScrollbar
             style={styles.scrollView}
             contentContainerStyle={styles.body}
           >
             {Boolean(section ?? rule) && (
-              <Caption numberOfLines={2} style={layout.inset}>
+              <Caption numberOfLines={cardMode === 'rule' ? 2 : 1} style={layout.inset}>
                 {joinPresent([rule && pageLabel, section])}
               </Caption>
             )}
             {cardMode === 'rule' ? (
-              <WholeRule rule={rule} onOpen={(key) => search.openRule(text.getRule(key), rule)} />
+              <WholeRule
+                rule={rule}
+                onOpen={(key) => search.openRule(text.getRule(key), rule)}
+                onHitLayout={({ nativeEvent }) =>
+                  scrollView.current?.scrollTo({ y: nativeEvent.layout.y })
+                }
+              />
             ) : (
               <View style={styles.sentence}>
                 <Excerpt large excerpt={sentence} />
@@ -100,14 +120,13 @@ export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
           </ScrollView>
         )}
         {/* A long rule pushes the header out of the thumb's reach, so its actions are down here. */}
-        {cardMode === 'rule' && (
+        {ruleActions && !isLandscape && (
           <View style={[styles.footer, { backgroundColor: colors.surfaceVariant }]}>
-            <StarAction rulebook={rulebook} rule={rule} />
-            <CiteAction rulebook={rulebook} rule={rule} matchId={matchId} />
-            <ActionButton {...showPageProps} />
+            {ruleActions}
           </View>
         )}
       </View>
+      {noteDialog}
     </View>
   )
 }
@@ -115,16 +134,17 @@ export const HitCard = ({ rulebook, text, search, matchId, isLandscape }) => {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    inset: 8,
+    inset: 0,
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  landscapeOverlay: { left: '42%' },
   card: {
     ...layout.column,
     maxHeight: '100%',
     borderWidth: 1.5,
-    borderRadius: RADIUS,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
     overflow: 'hidden',
   },
   header: {

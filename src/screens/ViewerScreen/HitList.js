@@ -1,11 +1,24 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Caption, RowList } from '../../components'
+import { ActionButton, Caption, RowList } from '../../components'
 import { HitRow } from '../../components/HitRow'
 import { layout } from '../../theme'
 import { Panel } from './Panel'
 
-export const HitList = ({ text, search: { query, hits, hit: current }, onPick, onClose }) => {
+const VISIBLE_ROW_COUNT = 4
+
+/** Rows differ in height, so the list cannot scroll to `hitIndex`. It starts there instead. */
+export const HitList = ({ text, search: { hits, hit, hitIndex }, onSelect, onClose }) => {
   const { t } = useTranslation()
+  const [startIndex, setStartIndex] = useState(hitIndex < VISIBLE_ROW_COUNT ? 0 : hitIndex)
+
+  const earlierHitsButton = (
+    <ActionButton
+      icon="chevron-double-up"
+      label={t('viewer.showFromFirstHit')}
+      onPress={() => setStartIndex(0)}
+    />
+  )
 
   return (
     <Panel
@@ -13,18 +26,17 @@ export const HitList = ({ text, search: { query, hits, hit: current }, onPick, o
       onClose={onClose}
     >
       <RowList
-        // Each query starts at the top, with only the first rows drawn.
-        key={query}
-        data={hits}
+        data={hits.slice(startIndex)}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item, index }) => (
           <HitRow
             text={text}
             hit={item}
-            isCurrent={item === current}
-            onPress={() => onPick(index)}
+            isCurrent={item === hit}
+            onPress={() => onSelect(startIndex + index)}
           />
         )}
+        ListHeaderComponent={startIndex > 0 ? earlierHitsButton : null}
         ListEmptyComponent={
           <Caption variant="bodyLarge" style={layout.inset}>
             {t('viewer.noHitsText')}

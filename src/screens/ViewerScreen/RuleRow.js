@@ -4,8 +4,14 @@ import { Caption, Glyph } from '../../components'
 import { BookWords } from '../../components/bookWords'
 import { GUTTER, layout, TOUCH_SIZE } from '../../theme'
 
-/** Another rule than the one being read: its number and words, as a way to it. */
-export const RuleRow = ({ rule: { number, section, text }, icon, onPress, ...words }) => {
+/** A row that opens `rule`. It is headed by `label`, or else by the rule's number. */
+export const RuleRow = ({
+  rule: { number, section, text },
+  label,
+  icon,
+  onPress,
+  ...textProps
+}) => {
   const { colors } = useTheme()
   return (
     <TouchableRipple role="button" onPress={onPress}>
@@ -13,13 +19,13 @@ export const RuleRow = ({ rule: { number, section, text }, icon, onPress, ...wor
         <View style={layout.row}>
           {icon && <Glyph name={icon} size={18} color={colors.primary} />}
           <Caption variant="titleSmall" tone="primary" style={layout.figure}>
-            {number}
+            {label ?? number}
           </Caption>
           <Caption numberOfLines={1} style={layout.fill}>
             {section}
           </Caption>
         </View>
-        {text !== '' && <BookWords {...words}>{text}</BookWords>}
+        {text !== '' && <BookWords {...textProps}>{text}</BookWords>}
       </View>
     </TouchableRipple>
   )

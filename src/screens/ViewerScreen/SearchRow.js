@@ -33,7 +33,8 @@ export const SearchRow = ({
         value={query}
         maxLength={LONGEST_SEARCH}
         autoFocus={autoFocus}
-        selectTextOnFocus
+        // Android also selects at the next layout, which the first typed character causes.
+        selectTextOnFocus={Boolean(search.hit)}
         disableFullscreenUI
         onFocus={onEdit}
         onChangeText={handleChangeText}

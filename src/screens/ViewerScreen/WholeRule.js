@@ -1,12 +1,30 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text as Span, View } from 'react-native'
 import { Divider, useTheme } from 'react-native-paper'
 import { BookWords, MarkedWords } from '../../components/bookWords'
 import { GUTTER } from '../../theme'
 import { RuleRow } from './RuleRow'
 
-/** A rule between the one that leads into it and those under it. Rule numbers can be tapped. */
-export const WholeRule = ({ rule: { parent, parts, children }, onOpen }) => {
+/** Splits `parts` at line breaks. Returns one array of parts per paragraph. */
+function splitParagraphs(parts) {
+  const paragraphs = [[]]
+  for (const part of parts) {
+    const [firstLine, ...otherLines] = part.text.split('\n')
+    paragraphs.at(-1).push({ ...part, text: firstLine })
+    paragraphs.push(...otherLines.map((text) => [{ ...part, text }]))
+  }
+  return paragraphs
+}
+
+/**
+ * A rule's text with its cross-references as links, then its child rules and its parent rule.
+ * `onHitLayout` gets the layout event of the paragraph with the hit, unless that is the first.
+ */
+export const WholeRule = ({ rule: { parent, parts, children }, onOpen, onHitLayout }) => {
+  const { t } = useTranslation()
   const { colors } = useTheme()
+  const paragraphs = splitParagraphs(parts)
+  const hitParagraph = paragraphs.find((paragraph) => paragraph.some(({ isMatch }) => isMatch))
 
   function renderPart({ text, ruleKey, isMatch }, index) {
     if (isMatch && !ruleKey) return <MarkedWords key={index}>{text}</MarkedWords>
@@ -25,22 +43,36 @@ export const WholeRule = ({ rule: { parent, parts, children }, onOpen }) => {
 
   return (
     <>
-      {parent && <RuleRow rule={parent} onPress={() => onOpen(parent.key)} />}
-      {parent && <Divider />}
-      <View style={styles.words}>
-        <BookWords large>{parts.map(renderPart)}</BookWords>
-      </View>
+      {paragraphs.map((paragraph, index) => (
+        <View
+          key={index}
+          style={styles.paragraph}
+          onLayout={index > 0 && paragraph === hitParagraph ? onHitLayout : undefined}
+        >
+          <BookWords large>{paragraph.map(renderPart)}</BookWords>
+        </View>
+      ))}
       {children.map((child) => (
         <View key={child.key}>
           <Divider />
           <RuleRow large rule={child} onPress={() => onOpen(child.key)} />
         </View>
       ))}
+      {parent && (
+        <>
+          <Divider />
+          <RuleRow
+            rule={parent}
+            label={t('viewer.partOf', { number: parent.number })}
+            onPress={() => onOpen(parent.key)}
+          />
+        </>
+      )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  words: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  paragraph: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 8 },
   reference: { fontWeight: '700', textDecorationLine: 'underline' },
 })
