@@ -164,6 +164,7 @@ test('a long rule expands at the paragraph of the hit', async ({ app, books }) =
 })
 
 test('"Add to notes" cites book, version and number in the chosen match', async ({
+  page,
   app,
   books,
 }) => {
@@ -173,11 +174,13 @@ test('"Add to notes" cites book, version and number in the chosen match', async 
   await books.submitSearch('1.1.3')
   await app.tap('Add to notes')
   await app.tapInDialog('Heide-Cup')
+  await expect(app.field('Note')).toBeFocused()
+  await page.keyboard.type('Stage 4')
   await app.tapInDialog('Save')
   await app.tap('Back')
   await app.openMatch('Heide-Cup')
 
-  await expect(app.text('Sample rules, 2027, rule 1.1.3:')).toBeVisible()
+  await expect(app.text('Sample rules, 2027, rule 1.1.3: Stage 4')).toBeVisible()
 })
 
 test('an unsaved note survives a rotation', async ({ page, app, books }) => {

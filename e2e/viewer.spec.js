@@ -1,4 +1,4 @@
-import { buildPdf, buildRulebook, buildScan } from '../dev/samples/books'
+import { buildPdf, buildRulebook } from '../dev/samples/books'
 import { readPdfFixture, test } from './support/rulebooks'
 import { expect } from './support/test'
 
@@ -118,12 +118,14 @@ test('indexing runs while the pages show, and resumes after Cancel', async ({ ap
 })
 
 test('a scan shows its pages and says that it cannot be searched', async ({ app, books }) => {
-  await books.startInViewer(await buildScan())
+  const footer = () => 'Scanned by the club'
+  await books.startInViewer(await buildPdf(Array(6).fill(''), { imageSize: 160, footer }))
   await app.tap('Close')
   await expect(books.getCanvas(1)).toBeVisible()
 
-  await books.submitSearch('muzzle')
+  await books.submitSearch('club')
   await expect(app.text('This PDF is a scan without text.')).toBeVisible()
+  await expect(app.button('Next hit')).toBeDisabled()
 })
 
 test.describe('a PDF with a password', () => {

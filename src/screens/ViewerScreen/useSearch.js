@@ -15,7 +15,8 @@ export function useSearch(text, initialSearch) {
   const { query, ruleKey, hitIndex, navigationCount, origin } = state
 
   const hits = useMemo(() => {
-    if (!text) return NO_HITS
+    // Hits in a scan's watermark would suggest that its pages had been searched.
+    if (!text?.hasText) return NO_HITS
     return ruleKey ? text.findRuleHits(ruleKey) : text.findHits(query)
   }, [text, query, ruleKey])
 
