@@ -27,6 +27,15 @@ const Stack = createStackNavigator()
 const Tab = createBottomTabNavigator()
 
 const TAB_BAR_HEIGHT = 60
+// The snackbar sits above the bottom bar of these routes.
+const BOTTOM_BAR_HEIGHTS = {
+  Tabs: TAB_BAR_HEIGHT,
+  Viewer: 60,
+  OnlineImport: 68,
+  Catalogue: 68,
+  WorkRecord: 68,
+  BackupPreview: 68,
+}
 const TABS = [
   ['Dashboard', screens.DashboardScreen, 'chart-box'],
   ['Matches', screens.MatchesScreen, 'calendar-month'],
@@ -95,21 +104,21 @@ const WelcomeOrScreens = () => {
 
 const Shell = ({ persistor }) => {
   const dispatch = useDispatch()
-  const [onTabs, setOnTabs] = useState(true)
-  useAppState((inFront) => inFront && dispatch(readClock()))
+  const [topRouteName, setTopRouteName] = useState('Tabs')
+  useAppState((isForeground) => isForeground && dispatch(readClock()))
 
   return (
     <NavigationContainer
       theme={useTheme().navigation}
       documentTitle={{ enabled: false }}
-      onStateChange={(state) => setOnTabs(!state?.index)}
+      onStateChange={(state) => setTopRouteName(state?.routes[state.index].name)}
     >
       <CrashBoundary isRoot>
         <Portal.Host>
           <StorageGate persistor={persistor} Recovery={screens.RecoveryScreen}>
             <WelcomeOrScreens />
           </StorageGate>
-          <MessageBar bottom={onTabs ? TAB_BAR_HEIGHT : 0} />
+          <MessageBar bottom={BOTTOM_BAR_HEIGHTS[topRouteName] ?? 0} />
         </Portal.Host>
       </CrashBoundary>
     </NavigationContainer>

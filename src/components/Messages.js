@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { layout, TOUCH_SIZE } from '../theme'
+import { useKeyboardHeight } from './useKeyboardHeight'
 
 const AnnounceContext = createContext()
 const MessageContext = createContext()
@@ -31,6 +32,7 @@ export const MessageProvider = ({ children }) => {
 
 export const MessageBar = ({ bottom }) => {
   const { number, text, action, dismiss } = useContext(MessageContext)
+  const keyboardHeight = useKeyboardHeight()
   if (!text) return null
 
   return (
@@ -40,7 +42,7 @@ export const MessageBar = ({ bottom }) => {
       duration={action ? 8000 : 5000}
       action={action && { ...action, contentStyle: styles.action }}
       onDismiss={dismiss}
-      wrapperStyle={[layout.column, { bottom }]}
+      wrapperStyle={[layout.column, { bottom: Math.max(bottom, keyboardHeight) }]}
     >
       {text}
     </Snackbar>
