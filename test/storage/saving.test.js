@@ -67,10 +67,11 @@ test('a reverted change stays reverted when its head write was applied but repor
 })
 
 test('the stand-in applies no write after a "kill" fault', async () => {
-  jest.useRealTimers()
   app.setWriteFault(jest.fn().mockReturnValueOnce('kill'))
   app.dispatch(matchDeleted(firstMatch.id))
   app.saveState()
+  // `whenIdle` polls with real timers.
+  jest.useRealTimers()
   await app.device.keyValueStorage.whenIdle()
   expect(await loadTablesAfterRestart(app)).toEqual(season)
 })
