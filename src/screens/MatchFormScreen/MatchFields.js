@@ -8,6 +8,7 @@ import { useFormats } from '../../i18n'
 import { selectSettings } from '../../redux'
 import { allowedStatuses, MATCH_TYPES, STATUSES } from '../../season'
 import { DateFields } from './DateFields'
+import { FormClashNotice } from './FormClashNotice'
 import { PlaceFields } from './PlaceFields'
 import { RecordFields } from './RecordFields'
 import { RulebookField } from './RulebookField'
@@ -46,6 +47,7 @@ export const MatchFields = ({ match }) => {
           disabled: !allowed.includes(status),
         })}
       />
+      <FormClashNotice match={match} />
       <NumberField
         name="roPoints"
         label={t('matchForm.roPoints')}
