@@ -155,6 +155,19 @@ test('a double tap on Import adds nothing twice', async ({ app, startApp }) => {
 })
 
 test.describe('a change at the source', () => {
+  test('is not dismissed by a double tap on the change above it', async ({
+    app,
+    server,
+    startApp,
+  }) => {
+    await startApp()
+    await importMatches(app, 'Maibaum-Pokal', 'Leuchtturm Open')
+    server.setResponseMode('changed')
+    await fetchMatches(app)
+    await app.button('Keep mine').first().dblclick()
+    await expect(app.heading('Changed at the source · 1')).toBeVisible()
+  })
+
   test('is applied after a warning, and remaining days keep their role', async ({
     app,
     server,

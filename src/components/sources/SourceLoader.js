@@ -10,7 +10,7 @@ import { ActionButton } from '../buttons'
 import { Caption } from '../Caption'
 import { EmptyState } from '../EmptyState'
 import { ScrollBody } from '../ScrollBody'
-import { CancelTransferButton } from './CancelTransferButton'
+import { DelayedButton } from './DelayedButton'
 import { FetchError } from './FetchError'
 import { useSourceFetch } from './useSourceFetch'
 
@@ -31,7 +31,7 @@ const FetchProgress = ({ host, onCancel }) => {
       <Caption variant="bodyLarge" style={styles.progressText}>
         {text}
       </Caption>
-      <CancelTransferButton onPress={onCancel} />
+      <DelayedButton mode="outlined" label={t('common.cancel')} onPress={onCancel} />
     </View>
   )
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { ProgressBar, Text, useTheme } from 'react-native-paper'
 import { Caption } from '../../components'
 import { BottomBar } from '../../components/sources/BottomBar'
-import { CancelTransferButton } from '../../components/sources/CancelTransferButton'
+import { DelayedButton } from '../../components/sources/DelayedButton'
 import { useFormats } from '../../i18n'
 import { joinPresent } from '../../text'
 import { GUTTER } from '../../theme'
@@ -18,7 +18,9 @@ export const DownloadBar = ({ title, position, itemCount, bytesWritten, totalByt
   const sizeText = byteCounts.map(formats.fileSize).join(' / ')
 
   return (
-    <BottomBar action={<CancelTransferButton onPress={onCancel} />}>
+    <BottomBar
+      action={<DelayedButton mode="outlined" label={t('common.cancel')} onPress={onCancel} />}
+    >
       <View style={styles.status}>
         <Text variant="titleSmall" numberOfLines={1}>
           {title}

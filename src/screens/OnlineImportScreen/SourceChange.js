@@ -2,7 +2,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { ActionButton, DroppedDaysDialog, Notice, useAnnounce } from '../../components'
+import { DroppedDaysDialog, Notice, useAnnounce } from '../../components'
+import { DelayedButton } from '../../components/sources/DelayedButton'
 import { useFormats } from '../../i18n'
 import { selectMatchDays } from '../../redux'
 import { applySourceChange, dismissSourceChange } from '../../redux/onlineImportThunks'
@@ -44,11 +45,11 @@ export const SourceChange = ({ candidate, host }) => {
 
   return (
     <Notice kind="warning" text={text} style={styles.notice}>
-      <ActionButton
+      <DelayedButton
         label={t('onlineImport.keepMine')}
         onPress={() => dispatch(dismissSourceChange(candidate, host))}
       />
-      <ActionButton
+      <DelayedButton
         mode="contained"
         label={t('onlineImport.apply')}
         onPress={removedDays.length > 0 ? () => setIsConfirming(true) : applyChange}

@@ -30,7 +30,9 @@ export function useCandidateRows({ sourceMatches, host, query, selectedLevels })
       const candidates = filterCandidates(group, query, selectedLevels)
       if (candidates.length > 0) rows.push({ key: groupName, groupName, count: candidates.length })
       for (const candidate of candidates) {
-        rows.push({ key: `candidate ${candidate.externalId}`, candidate })
+        // `group.length` remounts the rows that move up after a change is applied or dismissed,
+        // which restarts the delay of their buttons.
+        rows.push({ key: `${groupName} ${group.length} ${candidate.externalId}`, candidate })
         if (!candidate.importedMatch) selectableIds.push(candidate.externalId)
       }
     }
