@@ -4,7 +4,7 @@ import { packPositions } from './positions'
 import { findStructure } from './rules/findStructure'
 
 /** Increment with every change to extraction or recognition. Older indexes are then rebuilt. */
-export const INDEX_VERSION = 2
+export const INDEX_VERSION = 3
 
 /** Indexes a book page by page. The `pdf` may be closed and reopened between two pages. */
 export function createIndexer(yieldIfDue) {

@@ -4,7 +4,6 @@ import { normalizeUnicode } from './unicode'
 
 const SEPARATOR = '[\\s-]'
 const LINE_END_HYPHEN = '(?:-\\n)?'
-const NOT_INSIDE_NUMBER = '(?<!\\d\\.?)'
 
 const TRANSLITERATIONS = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' }
 const SPELLINGS = {
@@ -65,6 +64,14 @@ function buildWordPattern(word, isLastToken) {
     .join(LINE_END_HYPHEN)
 }
 
+/** Matches `number` unless it is a part of a longer one. "10.5.1" still matches in "10.5.1.2". */
+function buildNumberPattern(number, isFirstToken) {
+  const literal = escapePattern(number)
+  // Hermes scans several times faster when the lookbehind follows the literal.
+  const lookbehind = isFirstToken ? `(?<!\\d\\.?${literal})` : ''
+  return `${literal}${lookbehind}(?!\\d)`
+}
+
 function buildQueryPattern(query) {
   const tokens = [...query.matchAll(TOKEN)]
   if (!tokens.length) return escapePattern(query)
@@ -74,7 +81,7 @@ function buildQueryPattern(query) {
     const needsSeparator = (word && previousWord) || (number && previousNumber)
     const separator = index === 0 ? '' : SEPARATOR + (needsSeparator ? '+' : '*')
     if (word) return separator + buildWordPattern(word, index === tokens.length - 1)
-    if (number) return `${separator || NOT_INSIDE_NUMBER}${escapePattern(number)}(?!\\d)`
+    if (number) return separator + buildNumberPattern(number, index === 0)
     return separator + escapePattern(token)
   })
   return patterns.join('')

@@ -29,9 +29,12 @@ test('a reference to a chapter at the start of a line is not a heading', async (
   ).toEqual([])
 })
 
-test('a heading of two lines is one entry', async () => {
-  expect(await readOutline([`# Kapitel 7 Nachweis zur\n# sicheren Aufsicht\n\n${BODY}`])).toEqual([
-    ['Kapitel 7 Nachweis zur sicheren Aufsicht', 1, 0],
+test.each([
+  '# Kapitel 7 Pflichten der\n# neuen Helfer',
+  '# Kapitel 7\n# Pflichten der\n# neuen Helfer',
+])('the wrapped heading %j is one entry', async (heading) => {
+  expect(await readOutline([`${heading}\n\n${BODY}`])).toEqual([
+    ['Kapitel 7 Pflichten der neuen Helfer', 1, 0],
   ])
 })
 

@@ -23,6 +23,11 @@ test('indexing reports each page', async () => {
   expect((await loadWithProgress(reader)).indexedPages).toEqual([1, 2, 3])
 })
 
+test('pages after the font cache was cleared are indexed too', async () => {
+  const { text } = await openBook(buildPdf(Array(160).fill(PAGES[0])))
+  expect(text.findHits('finger')).toHaveLength(160)
+})
+
 test('a stored index is reused after a restart', async () => {
   const { device } = await openBook(buildPdf(PAGES))
   const { text, indexedPages } = await loadWithProgress(createBookReader(device))

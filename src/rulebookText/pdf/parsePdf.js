@@ -13,6 +13,7 @@ import {
 // A repair needs about five times the file size in memory, and cannot yield.
 const MAX_REPAIR_BYTES = 20e6
 const TEXT_ITEMS_PER_CHUNK = 20
+const PAGES_PER_FONT_CACHE = 150
 
 // pdf.js asks its main thread for fonts and character maps. Latin text needs neither.
 const handler = { send() {}, sendWithPromise: () => Promise.reject(new Error('Not bundled')) }
@@ -56,6 +57,8 @@ async function tryLoadWithoutRepair(document) {
 }
 
 async function readLines(document, pageNumber, yieldIfDue) {
+  // A cached font retains the glyphs of every string that was drawn with it.
+  if (pageNumber % PAGES_PER_FONT_CACHE === 0) document.catalog.fontCache.clear()
   const collector = createLineCollector()
   try {
     const page = await document.getPage(pageNumber - 1)

@@ -2,13 +2,13 @@ import { groupBy } from '../arrays'
 import { formatDigits } from './labels'
 import { isInitialLabel, splitAtRestarts, splitIntoRuns } from './sequence'
 
-const MAX_GAPS_PER_RULE = 0.1
+const MIN_RULES_PER_GAP = 6
 const DOMINANT_RUN_RATIO = 3
 
 /** Whether `segment` counts from the first number upwards with few gaps, as a book's part does. */
 function isCompleteNumbering(segment) {
   const gapCount = splitIntoRuns(segment).length - 1
-  return isInitialLabel(segment[0].label) && gapCount <= 1 + segment.length * MAX_GAPS_PER_RULE
+  return isInitialLabel(segment[0].label) && segment.length >= gapCount * MIN_RULES_PER_GAP
 }
 
 /**

@@ -23,9 +23,16 @@ function continuesOnNextLine(lines, index, rest) {
   return isTitleLike(next.text) && (next.isEmphasized || !afterNext || afterNext.startsParagraph)
 }
 
-/** Reads the title of one or two lines at `index`. `rest` is the text after its number. */
+/** Reads the title that starts at `index`. `rest` is the text after its number. */
 export function readTitle(lines, index, rest) {
-  const lineCount = continuesOnNextLine(lines, index, rest) ? 2 : 1
+  // A number alone on its line is followed by up to two title lines, too.
+  const maxLineCount = rest ? 2 : 3
+  let lineCount = 1
+  let lastText = rest
+  while (lineCount < maxLineCount && continuesOnNextLine(lines, index + lineCount - 1, lastText)) {
+    lastText = lines[index + lineCount].text
+    lineCount++
+  }
   const texts = lines.slice(index, index + lineCount).map(({ text }) => text)
   return { title: texts.join(' ').replace(/\s+/g, ' ').replace(/:$/, ''), lineCount }
 }
