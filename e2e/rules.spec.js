@@ -85,6 +85,12 @@ test.describe('in a book with numbered rules', () => {
     await expect(books.card).toContainText('may pick it up until the officer has given the word.')
   })
 
+  test('a rule shows its section heading once', async ({ books }) => {
+    await books.submitSearch('2.1.2')
+
+    await expect(books.card.getByText('Holsters')).toHaveCount(1)
+  })
+
   test('one tap leads from a rule to its page', async ({ app, books }) => {
     await books.submitSearch('1.1.2')
     await app.button('Show page', books.card).click()

@@ -20,11 +20,13 @@ function splitParagraphs(parts) {
  * A rule's text with its cross-references as links, then its child rules and its parent rule.
  * `onHitLayout` gets the layout event of the paragraph with the hit, unless that is the first.
  */
-export const WholeRule = ({ rule: { parent, parts, children }, onOpen, onHitLayout }) => {
+export const WholeRule = ({ rule: { section, parent, parts, children }, onOpen, onHitLayout }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const paragraphs = splitParagraphs(parts)
   const hitParagraph = paragraphs.find((paragraph) => paragraph.some(({ isMatch }) => isMatch))
+  // A parent that is only a heading is already on the card as `section`.
+  const showsParent = parent && !section?.endsWith(parent.text)
 
   function renderPart({ text, ruleKey, isMatch }, index) {
     if (isMatch && !ruleKey) return <MarkedWords key={index}>{text}</MarkedWords>
@@ -58,7 +60,7 @@ export const WholeRule = ({ rule: { parent, parts, children }, onOpen, onHitLayo
           <RuleRow large rule={child} onPress={() => onOpen(child.key)} />
         </View>
       ))}
-      {parent && (
+      {showsParent && (
         <>
           <Divider />
           <RuleRow
