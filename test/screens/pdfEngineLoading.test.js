@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native'
 import { indexPages } from '../support/books'
 import { openTab, renderApp } from '../support/renderApp'
 
@@ -11,6 +12,7 @@ jest.mock('pdfjs-dist/build/pdf.worker.mjs', () => {
 test('pdf.js is loaded for the first PDF, not at start-up', async () => {
   await renderApp()
   await openTab('Rulebooks')
+  screen.unmount()
   expect(mockOnLoad).not.toHaveBeenCalled()
 
   await indexPages(['Any text'])
