@@ -20,6 +20,18 @@ test('search and status chips narrow a long list, of which only a part is drawn'
   await expect(app.checkbox('Completed 240')).not.toBeChecked()
 })
 
+test('a new search result starts at the top of the list', async ({ app, page }) => {
+  await app.startWith(buildLargeSeason(300))
+  await app.openTab('Matches')
+  await app.heading('Fix').hover()
+  await page.mouse.wheel(0, 800)
+  await expect(app.heading('Fix')).not.toBeInViewport()
+
+  await page.getByRole('searchbox').fill('Frühjahr')
+  await expect(app.heading('Active')).toBeHidden()
+  await expect(app.heading('Fix')).toBeInViewport()
+})
+
 test('in a wide window the dev panel loads a sample season', async ({ app, page }) => {
   await app.startFresh()
   await expect(app.button('Load sample season')).toBeHidden()

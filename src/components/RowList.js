@@ -7,7 +7,7 @@ export const RowList = (props) => {
   const paddingBottom = layout.scrollContent.paddingBottom + useKeyboardHeight()
   return (
     <FlatList
-      initialNumToRender={9}
+      initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

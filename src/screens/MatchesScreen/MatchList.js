@@ -27,9 +27,9 @@ function listRows(groups, shownStatuses) {
 export const MatchList = () => {
   const { t } = useTranslation()
   const matchesByStatus = useSelector(selectMatchesByStatus)
-  const [typed, setTyped] = useState('')
+  const [searchInput, setSearchInput] = useState('')
   const [shownStatuses, setShownStatuses] = useState([])
-  const query = useDeferredValue(typed)
+  const query = useDeferredValue(searchInput)
 
   const groups = useMemo(
     () =>
@@ -40,9 +40,11 @@ export const MatchList = () => {
     [matchesByStatus, query],
   )
   const rows = useMemo(() => listRows(groups, shownStatuses), [groups, shownStatuses])
+  // A new result remounts the list, which scrolls to the top and renders only one screen at first.
+  const listKey = `${shownStatuses.join()}/${query === '' ? 'all' : rows.length}`
 
-  function showAll() {
-    setTyped('')
+  function clearFilters() {
+    setSearchInput('')
     setShownStatuses([])
   }
 
@@ -51,8 +53,8 @@ export const MatchList = () => {
       <View style={layout.column}>
         <SearchBox
           label={t('matches.search')}
-          value={typed}
-          onChangeText={setTyped}
+          value={searchInput}
+          onChangeText={setSearchInput}
           style={styles.search}
         />
         <StatusFilter groups={groups} chosen={shownStatuses} onChange={setShownStatuses} />
@@ -62,11 +64,11 @@ export const MatchList = () => {
             title={t('matches.nothingFoundTitle')}
             text={t('matches.nothingFoundText')}
           >
-            <ActionButton mode="contained" label={t('matches.showAll')} onPress={showAll} />
+            <ActionButton mode="contained" label={t('matches.showAll')} onPress={clearFilters} />
           </EmptyState>
         )}
       </View>
-      <Rows data={rows} renderItem={renderRow} />
+      <Rows key={listKey} data={rows} renderItem={renderRow} />
     </>
   )
 }
