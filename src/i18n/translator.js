@@ -1,12 +1,6 @@
 import { createInstance } from 'i18next'
 import { english } from './english'
 import { german } from './german'
-import * as calendar from './parts/calendar'
-import * as identity from './parts/identity'
-import * as online from './parts/online'
-import * as rulebooks from './parts/rulebooks'
-import * as season from './parts/season'
-import * as storage from './parts/storage'
 
 const resources = { en: { translation: english }, de: { translation: german } }
 
@@ -27,9 +21,5 @@ export function createTranslator(language) {
     missingKeyHandler: (languages, namespace, key) =>
       console.error(`Missing translation: key=${key}, language=${language}`),
   })
-  for (const part of [calendar, identity, online, rulebooks, season, storage]) {
-    translator.addResourceBundle('en', 'translation', part.en, true)
-    translator.addResourceBundle('de', 'translation', part.de, true)
-  }
   return translator
 }
