@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { selectSettings, settingsChanged } from '../redux'
-import { checkIdentityForm } from '../season/officerSettings'
+import { checkIdentityForm } from '../season'
 import { joinPresent } from '../text'
 import { Caption } from './Caption'
 import { DialogRow } from './DialogRow'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
-import { saveNow } from '../redux/dataThunks'
+import { saveNow } from '../redux'
 import { GUTTER } from '../theme'
 import { ActionButton } from './buttons'
 import { ExportBackupButton } from './ExportBackupButton'

@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 import { useDispatch } from 'react-redux'
-import { exportBackup } from '../redux/dataThunks'
+import { exportBackup } from '../redux'
 import { useDataTask } from './useDataTask'
 
 /** `progress` stays null during an export that is too short to need a progress bar. */

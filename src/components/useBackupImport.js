@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useDispatch } from 'react-redux'
-import { replaceData } from '../redux/dataThunks'
+import { replaceData } from '../redux'
 import { problemOf } from '../season'
 import { useServices } from './services'
 import { useDataTask } from './useDataTask'

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react'
 import { shallowEqual, useStore } from 'react-redux'
-import { keepDailyCopy, saveNow } from '../redux/dataThunks'
+import { keepDailyCopy, saveNow } from '../redux'
 import { useAppState } from './useAppState'
 
 const QUIET_MS = 5000

@@ -1,5 +1,4 @@
-import { checkRow, planDays, Refusal, settingsSchema } from '../season'
-import { momentField } from '../season/validation'
+import { checkRow, momentField, planDays, Refusal, settingsSchema } from '../season'
 import { BACKUP_APP_NAME } from './backupWriter'
 import { groupByMatch, perTable, ROW_SCHEMAS, TABLE_NAMES } from './tables'
 import { DATA_VERSION, isDataVersion, migrateTables } from './versions'

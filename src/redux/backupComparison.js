@@ -1,4 +1,4 @@
-import { groupByMatch, perTable, tablesOf } from '../formats/tables'
+import { groupByMatch, perTable, tablesOf } from '../formats'
 import { earnsPoints, sumPoints } from '../season'
 
 function countsOf(tables) {

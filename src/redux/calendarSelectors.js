@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { filterExportableMatches, hasCalendarEventIds, hasRole } from '../season/calendarExport'
+import { filterExportableMatches, hasCalendarEventIds, hasRole } from '../season'
 import { rowsOf } from './matchRows'
 import { selectMatchesByDate } from './selectors'
 import { selectToday } from './TodaySlice'

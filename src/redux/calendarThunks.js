@@ -1,7 +1,11 @@
 import { shallowEqual } from 'react-redux'
-import { Refusal } from '../season'
-import { compareSnapshot, planCalendarExport, planCalendarRemoval } from '../season/calendarPlan'
-import { buildSearchRanges } from '../season/calendarSearch'
+import {
+  buildSearchRanges,
+  compareSnapshot,
+  planCalendarExport,
+  planCalendarRemoval,
+  Refusal,
+} from '../season'
 import { selectMatchDays } from './MatchDaysSlice'
 import { selectMatch } from './MatchesSlice'
 import { updateMatch } from './matchThunks'

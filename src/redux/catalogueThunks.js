@@ -1,4 +1,4 @@
-import { parseCatalogue } from '../formats/sources/catalogue'
+import { parseCatalogue } from '../formats'
 import { Refusal } from '../season'
 import { addRulebook, attachRulebookFile } from './rulebookThunks'
 import { selectSettings } from './SettingsSlice'

@@ -1,4 +1,4 @@
-import { perTable, tablesOf } from '../formats/tables'
+import { perTable, tablesOf } from '../formats'
 import { Refusal } from '../season'
 import { tablesReplaced } from './actions'
 import { settingsChanged } from './SettingsSlice'

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { groupByMatch } from '../formats/tables'
+import { groupByMatch } from '../formats'
 import { matchDeleted, tablesReplaced } from './actions'
 
 const NO_ROWS = []

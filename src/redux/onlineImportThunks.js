@@ -1,5 +1,5 @@
-import { parseMatchList } from '../formats/sources/matchList'
-import { buildCandidates, buildMatchInput, buildSourceSnapshot } from '../season/matchImport'
+import { parseMatchList } from '../formats'
+import { buildCandidates, buildMatchInput, buildSourceSnapshot } from '../season'
 import { selectMatches } from './MatchesSlice'
 import { saveMatches } from './matchThunks'
 import { selectSettings } from './SettingsSlice'

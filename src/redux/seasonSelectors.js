@@ -1,15 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { startingInYear, sumPoints, sumPointsByType } from '../season'
-import { filterByDateRange } from '../season/month'
 import {
   computeStanding,
+  filterByDateRange,
+  findActiveOrNextMatch,
   findFirstRecordedYear,
   getStandingStartYear,
+  groupEntriesByYear,
   hasEarnedOrPlannedPoints,
-} from '../season/standing'
-import { findActiveOrNextMatch, isOverdue } from '../season/upcoming'
-import { groupEntriesByYear, sumByCurrency } from '../season/yearFinances'
+  isOverdue,
+  startingInYear,
+  sumByCurrency,
+  sumPoints,
+  sumPointsByType,
+} from '../season'
 import { yearOf } from '../time'
 import { selectMatchDays } from './MatchDaysSlice'
 import { rowsOf } from './matchRows'

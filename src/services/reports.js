@@ -1,5 +1,4 @@
-import { serializeCsv } from '../formats/reports/csv'
-import { renderReportHtml } from '../formats/reports/html'
+import { renderReportHtml, serializeCsv } from '../formats'
 import { Refusal } from '../season'
 
 // All lengths are in points (1/72 inch).

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react'
 import { useDispatch } from 'react-redux'
-import { inspectCalendar } from '../../redux/calendarThunks'
+import { inspectCalendar } from '../../redux'
 import { problemOf } from '../../season'
 import { useAppState } from '../useAppState'
 import { useRoleNames } from './useRoleNames'

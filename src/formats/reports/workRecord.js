@@ -1,4 +1,4 @@
-import { tallyPoints } from '../../season/standing'
+import { tallyPoints } from '../../season'
 import { buildCsvRows } from './csv'
 import { buildOfficerFields, getSignatureLabels } from './officer'
 

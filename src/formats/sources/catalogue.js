@@ -1,6 +1,4 @@
-import { checkTyped, rulebookInputSchema } from '../../season'
-import { resolveSourceUrl, urlField } from '../../season/sourceUrl'
-import { optional } from '../../season/validation'
+import { checkTyped, optional, resolveSourceUrl, rulebookInputSchema, urlField } from '../../season'
 import { CATALOGUE_ALIASES, normalizeKey } from './fieldAliases'
 import { parseHtmlRows } from './htmlRows'
 import { parseJsonRows } from './jsonRows'

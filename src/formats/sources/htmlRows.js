@@ -1,5 +1,4 @@
-import { Refusal } from '../../season'
-import { resolveSourceUrl } from '../../season/sourceUrl'
+import { Refusal, resolveSourceUrl } from '../../season'
 import { findDuplicates, hasEncodingError, normalizeText } from './rows'
 
 const CHUNK_LENGTH = 8192

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
-import { ActionButton, Screen, ScrollBody } from '../../components'
-import { BackupSummary } from '../../components/BackupSummary'
-import { useBackupImport } from '../../components/useBackupImport'
-import { usePickBackup } from '../../components/usePickBackup'
+import {
+  ActionButton,
+  BackupSummary,
+  Screen,
+  ScrollBody,
+  useBackupImport,
+  usePickBackup,
+} from '../../components'
 import { GUTTER, layout } from '../../theme'
 
 export const BackupPreviewScreen = ({ navigation, route: { params } }) => {

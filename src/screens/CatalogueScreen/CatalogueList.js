@@ -2,12 +2,18 @@ import { useNavigation } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { EmptyState, RowList, SectionTitle, useAnnounce, useServices } from '../../components'
-import { SelectionBar } from '../../components/sources/SelectionBar'
-import { SkippedRows } from '../../components/sources/SkippedRows'
-import { useSelection } from '../../components/sources/useSelection'
+import {
+  EmptyState,
+  RowList,
+  SectionTitle,
+  SelectionBar,
+  SkippedRows,
+  useAnnounce,
+  useSelection,
+  useServices,
+} from '../../components'
 import { selectRulebooks } from '../../redux'
-import { groupByDiscipline, markStoredItems } from '../../season/catalogueItems'
+import { groupByDiscipline, markStoredItems } from '../../season'
 import { joinPresent } from '../../text'
 import { CatalogueRow } from './CatalogueRow'
 import { DownloadBar } from './DownloadBar'

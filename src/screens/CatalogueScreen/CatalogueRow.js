@@ -2,10 +2,9 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Divider } from 'react-native-paper'
-import { Notice } from '../../components'
-import { SourceItemCheckbox } from '../../components/sources/SourceItemCheckbox'
+import { Notice, SourceItemCheckbox } from '../../components'
 import { useProblemText } from '../../i18n'
-import { getSourceHost } from '../../season/sourceUrl'
+import { getSourceHost } from '../../season'
 import { GUTTER } from '../../theme'
 
 export const CatalogueRow = memo(function CatalogueRow({

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { Screen } from '../../components'
-import { SourceLoader } from '../../components/sources/SourceLoader'
-import { fetchCatalogue } from '../../redux/catalogueThunks'
+import { Screen, SourceLoader } from '../../components'
+import { fetchCatalogue } from '../../redux'
 import { CatalogueList } from './CatalogueList'
 
 /** Fetches on mount, because the tap on "Load federation rulebooks" is the user's request. */

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
-import { downloadRulebook } from '../../redux/catalogueThunks'
+import { downloadRulebook } from '../../redux'
 import { problemOf } from '../../season'
 
 /**

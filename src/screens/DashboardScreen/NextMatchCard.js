@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Divider, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { ActionButton, NoteDialog, RulebookButton, useAnnounce } from '../../components'
-import { selectActiveOrNextMatch } from '../../redux/seasonSelectors'
+import { selectActiveOrNextMatch } from '../../redux'
 import { GUTTER, RADIUS } from '../../theme'
 import { NextMatchSummary } from './NextMatchSummary'
 

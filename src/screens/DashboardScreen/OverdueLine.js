@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { Caption, Glyph } from '../../components'
-import { MatchChoiceDialog } from '../../components/MatchChoiceDialog'
-import { selectOverdueMatches } from '../../redux/seasonSelectors'
+import { Caption, Glyph, MatchChoiceDialog } from '../../components'
+import { selectOverdueMatches } from '../../redux'
 import { layout, TOUCH_SIZE } from '../../theme'
 
 /** Links to the Fix and Active matches whose last day has passed: they earn no points yet. */

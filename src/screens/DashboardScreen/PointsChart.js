@@ -5,7 +5,7 @@ import { G, Line, Rect, Svg, Text } from 'react-native-svg'
 import { useSelector } from 'react-redux'
 import { SectionTitle } from '../../components'
 import { useFormats } from '../../i18n'
-import { selectYearPointsByType } from '../../redux/seasonSelectors'
+import { selectYearPointsByType } from '../../redux'
 import { layout } from '../../theme'
 
 const HEIGHT = 144

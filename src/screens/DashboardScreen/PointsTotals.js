@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { PointsTiles } from '../../components/PointsTiles'
-import { selectAllYearsPoints, selectYearPoints } from '../../redux/seasonSelectors'
+import { PointsTiles } from '../../components'
+import { selectAllYearsPoints, selectYearPoints } from '../../redux'
 
 export const PointsTotals = ({ year }) => {
   const { t } = useTranslation()

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { Caption, Glyph, IconLine } from '../../components'
-import { summarizeWindow } from '../../components/standing/summaries'
-import { YearStanding } from '../../components/standing/YearStanding'
+import { Caption, Glyph, IconLine, summarizeWindow, YearStanding } from '../../components'
 import { useFormats } from '../../i18n'
-import { selectStanding } from '../../redux/seasonSelectors'
+import { selectStanding } from '../../redux'
 import { GUTTER, layout, RADIUS } from '../../theme'
 
 export const StandingCard = ({ year }) => {

@@ -2,12 +2,17 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSelector, useStore } from 'react-redux'
-import { ActionButton, Caption, Glyph, SectionTitle, useServices } from '../../components'
-import { useDataTask } from '../../components/useDataTask'
-import { buildYearFinancesSheet } from '../../formats/reports/finances'
+import {
+  ActionButton,
+  Caption,
+  Glyph,
+  SectionTitle,
+  useDataTask,
+  useServices,
+} from '../../components'
+import { buildYearFinancesSheet } from '../../formats'
 import { useFormats } from '../../i18n'
-import { selectMatch } from '../../redux'
-import { selectYearEntries, selectYearTotalsByCurrency } from '../../redux/seasonSelectors'
+import { selectMatch, selectYearEntries, selectYearTotalsByCurrency } from '../../redux'
 import { GUTTER, layout, RADIUS } from '../../theme'
 
 const AmountStat = ({ icon, label, amount, currency, tone = 'onSurface' }) => {

@@ -1,11 +1,14 @@
 import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { SettingsRow, useAnnounce } from '../../components'
-import { CalendarExportDialog } from '../../components/calendar/CalendarExportDialog'
-import { useCalendarInspection } from '../../components/calendar/useCalendarInspection'
+import {
+  CalendarExportDialog,
+  SettingsRow,
+  useAnnounce,
+  useCalendarInspection,
+} from '../../components'
 import { selectMatchDays } from '../../redux'
-import { getExportStatus } from '../../season/calendarExport'
+import { getExportStatus } from '../../season'
 
 const DEFAULT_ICON = { icon: 'calendar-export' }
 const STATUS_ICONS = {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { ActionButton, useServices } from '../../components'
-import { useDataTask } from '../../components/useDataTask'
-import { buildExpenseClaimReport } from '../../formats/reports/finances'
+import { ActionButton, useDataTask, useServices } from '../../components'
+import { buildExpenseClaimReport } from '../../formats'
 import { useFormats } from '../../i18n'
 import { selectFinanceEntries, selectSettings } from '../../redux'
 

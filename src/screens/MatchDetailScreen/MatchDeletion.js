@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 import {
   ActionButton,
+  CalendarErrorNotice,
   Caption,
   CheckRow,
   DialogFrame,
   useAnnounce,
   useAppState,
+  WaitLine,
 } from '../../components'
-import { CalendarErrorNotice } from '../../components/calendar/CalendarErrorNotice'
-import { WaitLine } from '../../components/WaitLine'
-import { matchDeleted } from '../../redux'
-import { deleteCalendarEvents } from '../../redux/calendarThunks'
+import { deleteCalendarEvents, matchDeleted } from '../../redux'
 import { problemOf } from '../../season'
 import { layout } from '../../theme'
 

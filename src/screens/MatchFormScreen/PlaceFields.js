@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { TextField } from '../../components'
-import { AbroadSwitch } from '../../components/AbroadSwitch'
+import { AbroadSwitch, TextField } from '../../components'
 import { layout } from '../../theme'
 
 export const PlaceFields = () => {

@@ -1,9 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
-import { MenuDialog, ScreenAction, useAnnounce } from '../../components'
-import { CalendarExportDialog } from '../../components/calendar/CalendarExportDialog'
-import { selectUpcomingExport } from '../../redux/calendarSelectors'
+import { CalendarExportDialog, MenuDialog, ScreenAction, useAnnounce } from '../../components'
+import { selectUpcomingExport } from '../../redux'
 import { joinPresent } from '../../text'
 
 function formatExportText(t, { matchIds, withoutRoleCount }) {

@@ -4,7 +4,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { Glyph } from '../../components'
 import { useFormats } from '../../i18n'
-import { selectRoleOnDate } from '../../redux/seasonSelectors'
+import { selectRoleOnDate } from '../../redux'
 import { isCommitment } from '../../season'
 import { joinPresent } from '../../text'
 

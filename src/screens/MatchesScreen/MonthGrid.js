@@ -3,10 +3,9 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { ActionButton, Caption } from '../../components'
-import { MatchChoiceDialog } from '../../components/MatchChoiceDialog'
+import { ActionButton, Caption, MatchChoiceDialog } from '../../components'
 import { useFormats } from '../../i18n'
-import { getMonth, listMatchesOnDate } from '../../season/month'
+import { getMonth, listMatchesOnDate } from '../../season'
 import { MonthDay } from './MonthDay'
 
 export const MonthGrid = ({ month, weeks, matches, today }) => {

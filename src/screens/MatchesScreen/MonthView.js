@@ -10,10 +10,8 @@ import {
   SectionTitle,
 } from '../../components'
 import { useFormats } from '../../i18n'
-import { selectToday } from '../../redux'
-import { selectMatchesInDateRange } from '../../redux/seasonSelectors'
-import { FIRST_YEAR, LAST_YEAR } from '../../season'
-import { addMonths, filterByMonth, getMonth, listWeeks } from '../../season/month'
+import { selectMatchesInDateRange, selectToday } from '../../redux'
+import { addMonths, filterByMonth, FIRST_YEAR, getMonth, LAST_YEAR, listWeeks } from '../../season'
 import { layout } from '../../theme'
 import { MonthGrid } from './MonthGrid'
 import { MonthLegend } from './MonthLegend'

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
-import { FilterChips } from '../../components/FilterChips'
+import { FilterChips } from '../../components'
 import { useFormats } from '../../i18n'
 
 export const StatusFilter = ({ groups, chosen, onChange }) => {

@@ -9,14 +9,14 @@ import {
   RowList,
   SearchBox,
   SectionTitle,
+  SelectionBar,
+  SkippedRows,
   useAnnounce,
   useOnce,
+  useSelection,
 } from '../../components'
-import { SelectionBar } from '../../components/sources/SelectionBar'
-import { SkippedRows } from '../../components/sources/SkippedRows'
-import { useSelection } from '../../components/sources/useSelection'
 import { useFormats } from '../../i18n'
-import { importMatches } from '../../redux/onlineImportThunks'
+import { importMatches } from '../../redux'
 import { joinPresent } from '../../text'
 import { GUTTER, layout } from '../../theme'
 import { CandidateRow } from './CandidateRow'

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FilterChips } from '../../components/FilterChips'
+import { FilterChips } from '../../components'
 import { MATCH_TYPES } from '../../season'
 
 /** A chip for each level that occurs in `sourceMatches`. */

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Screen, ScrollBody } from '../../components'
-import { SkippedRows } from '../../components/sources/SkippedRows'
-import { SourceLoader } from '../../components/sources/SourceLoader'
-import { fetchMatchList } from '../../redux/onlineImportThunks'
+import { EmptyState, Screen, ScrollBody, SkippedRows, SourceLoader } from '../../components'
+import { fetchMatchList } from '../../redux'
 import { CandidateList } from './CandidateList'
 
 export const OnlineImportScreen = () => {

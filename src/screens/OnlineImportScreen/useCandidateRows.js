@@ -1,8 +1,7 @@
 import { useMemo } from 'react'
 import { useSelector } from 'react-redux'
 import { selectMatches, selectToday } from '../../redux'
-import { searchMatches } from '../../season'
-import { buildCandidates, groupCandidates } from '../../season/matchImport'
+import { buildCandidates, groupCandidates, searchMatches } from '../../season'
 
 function filterCandidates(candidates, query, selectedLevels) {
   const searchResults = searchMatches(candidates, query)

@@ -1,9 +1,15 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
-import { Caption, ConfirmDialog, SectionTitle, SettingsRow, useServices } from '../../components'
-import { SafetyCopyRows } from '../../components/SafetyCopyRows'
-import { usePickBackup } from '../../components/usePickBackup'
+import {
+  Caption,
+  ConfirmDialog,
+  SafetyCopyRows,
+  SectionTitle,
+  SettingsRow,
+  usePickBackup,
+  useServices,
+} from '../../components'
 import { layout } from '../../theme'
 import { RestoreDialog } from './RestoreDialog'
 

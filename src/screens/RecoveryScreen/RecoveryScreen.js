@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch } from 'react-redux'
-import { ActionButton, EmptyState, Screen, ScrollBody, useServices } from '../../components'
-import { useDataTask } from '../../components/useDataTask'
-import { useStorageStatus } from '../../components/useStorageStatus'
+import {
+  ActionButton,
+  EmptyState,
+  Screen,
+  ScrollBody,
+  useDataTask,
+  useServices,
+  useStorageStatus,
+} from '../../components'
 import { useProblemText } from '../../i18n'
-import { startEmpty } from '../../redux/dataThunks'
+import { startEmpty } from '../../redux'
 import { RecoveryOptions } from './RecoveryOptions'
 
 export const RecoveryScreen = () => {

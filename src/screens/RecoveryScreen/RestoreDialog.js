@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ActionButton, DialogFrame } from '../../components'
-import { BackupSummary } from '../../components/BackupSummary'
-import { useBackupImport } from '../../components/useBackupImport'
+import { ActionButton, BackupSummary, DialogFrame, useBackupImport } from '../../components'
 
 export const RestoreDialog = ({ source, onClose }) => {
   const { t } = useTranslation()

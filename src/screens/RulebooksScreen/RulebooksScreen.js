@@ -7,12 +7,11 @@ import {
   RowList,
   Screen,
   ScreenAction,
+  usePdfPicker,
   useServices,
 } from '../../components'
-import { usePdfPicker } from '../../components/usePdfPicker'
-import { selectRulebooksByTitle } from '../../redux/RulebooksSlice'
-import { addRulebook } from '../../redux/rulebookThunks'
-import { deriveTitle } from '../../season/rulebookInput'
+import { addRulebook, selectRulebooksByTitle } from '../../redux'
+import { deriveTitle } from '../../season'
 import { RulebookDialog } from './RulebookDialog'
 import { RulebookRow } from './RulebookRow'
 import { UnlistedPdf } from './UnlistedPdf'

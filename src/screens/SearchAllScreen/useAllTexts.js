@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { shallowEqual, useSelector } from 'react-redux'
 import { useServices } from '../../components'
-import { selectRulebooksByTitle } from '../../redux/RulebooksSlice'
+import { selectRulebooksByTitle } from '../../redux'
 
 const selectIds = (state) => selectRulebooksByTitle(state).map(({ id }) => id)
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { Caption, FormDialog, TextField } from '../../components'
 import { selectSettings, settingsChanged } from '../../redux'
-import { checkTyped } from '../../season'
-import { CATALOGUE_FIELDS, catalogueFieldsSchema } from '../../season/sourceSettings'
+import { CATALOGUE_FIELDS, catalogueFieldsSchema, checkTyped } from '../../season'
 
 export const CatalogueFieldsDialog = ({ onClose }) => {
   const { t } = useTranslation()

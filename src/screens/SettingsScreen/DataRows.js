@@ -3,14 +3,17 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { Caption, ConfirmDialog, SettingsRow } from '../../components'
-import { ExportProgressDialog } from '../../components/ExportProgressDialog'
-import { useBackupExport } from '../../components/useBackupExport'
-import { useDataTask } from '../../components/useDataTask'
-import { usePickBackup } from '../../components/usePickBackup'
+import {
+  Caption,
+  ConfirmDialog,
+  ExportProgressDialog,
+  SettingsRow,
+  useBackupExport,
+  useDataTask,
+  usePickBackup,
+} from '../../components'
 import { useFormats } from '../../i18n'
-import { selectSettings } from '../../redux'
-import { deleteAllData } from '../../redux/dataThunks'
+import { deleteAllData, selectSettings } from '../../redux'
 import { SafetyCopiesDialog } from './SafetyCopiesDialog'
 
 const TaskRow = ({ isRunning, ...row }) => (

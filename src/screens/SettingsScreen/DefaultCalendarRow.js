@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
-import { DialogFrame, SettingsRow } from '../../components'
-import { CalendarLoader } from '../../components/calendar/CalendarLoader'
-import { CalendarOptions } from '../../components/calendar/CalendarOptions'
-import { useCalendarInspection } from '../../components/calendar/useCalendarInspection'
+import {
+  CalendarLoader,
+  CalendarOptions,
+  DialogFrame,
+  SettingsRow,
+  useCalendarInspection,
+} from '../../components'
 import { selectSettings, settingsChanged } from '../../redux'
 
 function getRowProps(t, defaultCalendarId, inspection) {

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next'
 import { Divider } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { Caption, FormDialog, NumberField, SwitchRow } from '../../components'
-import { DialogRow } from '../../components/DialogRow'
-import { OfficerIdentityRow } from '../../components/OfficerIdentityRow'
-import { formatTargets } from '../../components/standing/summaries'
-import { TargetsDialog } from '../../components/standing/TargetsDialog'
+import {
+  Caption,
+  DialogRow,
+  formatTargets,
+  FormDialog,
+  NumberField,
+  OfficerIdentityRow,
+  SwitchRow,
+  TargetsDialog,
+} from '../../components'
 import { useFormats } from '../../i18n'
 import { selectSettings, settingsChanged } from '../../redux'
-import { checkMileageRateForm } from '../../season/officerSettings'
+import { checkMileageRateForm } from '../../season'
 import { joinPresent } from '../../text'
 
 const TargetsRow = ({ targets }) => {

@@ -1,8 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Caption, DialogFrame, useServices } from '../../components'
-import { SafetyCopyRows } from '../../components/SafetyCopyRows'
+import { Caption, DialogFrame, SafetyCopyRows, useServices } from '../../components'
 import { layout } from '../../theme'
 
 export const SafetyCopiesDialog = ({ onChoose, onClose }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { Caption, FormDialog, TextField, useAnnounce } from '../../components'
 import { selectSettings, settingsChanged } from '../../redux'
-import { checkSourceUrlForm } from '../../season/sourceSettings'
+import { checkSourceUrlForm } from '../../season'
 
 const SCREENS_BY_SETTING = { matchSourceUrl: 'OnlineImport', rulebookCatalogUrl: 'Catalogue' }
 

@@ -2,10 +2,17 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Caption, RowList, Screen, ScreenAction, SectionTitle, YearStepper } from '../../components'
-import { TargetsDialog } from '../../components/standing/TargetsDialog'
-import { YearStanding } from '../../components/standing/YearStanding'
-import { selectStanding, selectStandingMatches } from '../../redux/seasonSelectors'
+import {
+  Caption,
+  RowList,
+  Screen,
+  ScreenAction,
+  SectionTitle,
+  TargetsDialog,
+  YearStanding,
+  YearStepper,
+} from '../../components'
+import { selectStanding, selectStandingMatches } from '../../redux'
 import { layout } from '../../theme'
 import { StandingMatchRow } from './StandingMatchRow'
 import { StandingSection } from './StandingSection'

@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { ActionButton, EmptyState, Screen, ScrollBody, useOnce } from '../../components'
-import { usePdfPicker } from '../../components/usePdfPicker'
+import {
+  ActionButton,
+  EmptyState,
+  Screen,
+  ScrollBody,
+  useOnce,
+  usePdfPicker,
+} from '../../components'
 import { useProblemText } from '../../i18n'
-import { attachRulebookFile } from '../../redux/rulebookThunks'
+import { attachRulebookFile } from '../../redux'
 import { problemOf, unreadable } from '../../season'
 import { PromptDialog } from './PromptDialog'
 

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionButton, Caption, RowList } from '../../components'
-import { HitRow } from '../../components/HitRow'
+import { ActionButton, Caption, HitRow, RowList } from '../../components'
 import { layout } from '../../theme'
 import { Panel } from './Panel'
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
-import { Caption, Glyph } from '../../components'
-import { BookWords } from '../../components/bookWords'
+import { BookWords, Caption, Glyph } from '../../components'
 import { GUTTER, layout, TOUCH_SIZE } from '../../theme'
 
 /** A row that opens `rule`. It is headed by `label`, or else by the rule's number. */

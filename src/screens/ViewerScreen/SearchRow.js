@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TouchableRipple, useTheme } from 'react-native-paper'
 import { Caption, Glyph, SearchBox } from '../../components'
-import { LONGEST_SEARCH } from '../../season/rulebookSchema'
+import { LONGEST_SEARCH } from '../../season'
 import { layout, TOUCH_SIZE } from '../../theme'
 
 /** The search box, and the counter that opens the list of hits. */

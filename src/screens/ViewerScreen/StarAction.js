@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
 import { useDispatch } from 'react-redux'
 import { IconAction } from '../../components'
-import { starToggled } from '../../redux/RulebooksSlice'
+import { starToggled } from '../../redux'
 
 export const StarAction = ({ rulebook: { id, starredRules }, rule: { key, number } }) => {
   const { t } = useTranslation()

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text as Span, View } from 'react-native'
 import { Divider, useTheme } from 'react-native-paper'
-import { BookWords, MarkedWords } from '../../components/bookWords'
+import { BookWords, MarkedWords } from '../../components'
 import { GUTTER } from '../../theme'
 import { RuleRow } from './RuleRow'
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useDispatch } from 'react-redux'
 import { rulebookChanged } from '../../redux'
-import { addRecentSearch } from '../../season/rulebookInput'
+import { addRecentSearch } from '../../season'
 
 /** Stores each typed query that led to a hit, unless `isLocked`: it would reveal the book's text. */
 export function useRecentSearches({ rulebook: { id, recentSearches: queries }, isLocked, search }) {

@@ -2,11 +2,17 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Caption, EmptyState, RowList, Screen, YearStepper } from '../../components'
-import { OfficerIdentityRow } from '../../components/OfficerIdentityRow'
-import { PointsTiles } from '../../components/PointsTiles'
+import {
+  Caption,
+  EmptyState,
+  OfficerIdentityRow,
+  PointsTiles,
+  RowList,
+  Screen,
+  YearStepper,
+} from '../../components'
 import { selectCountedMatchesOfYear } from '../../redux'
-import { tallyPoints } from '../../season/standing'
+import { tallyPoints } from '../../season'
 import { GUTTER } from '../../theme'
 import { ShareButtons } from './ShareButtons'
 import { WorkRecordRow } from './WorkRecordRow'

@@ -1,5 +1,4 @@
-import { readBackup } from '../../formats/backupReader'
-import { writeBackup } from '../../formats/backupWriter'
+import { readBackup, writeBackup } from '../../formats'
 import { Refusal } from '../../season'
 import { deleteIfPresent } from '../folders'
 import { runInSlices } from '../runInSlices'

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon'
-import { BACKUP_APP_NAME } from '../../formats/backupWriter'
+import { BACKUP_APP_NAME } from '../../formats'
 import { Refusal } from '../../season'
 import { cacheFolder, deleteIfPresent } from '../folders'
 import { readBackupFile, writeBackupFile } from './backupFiles'

@@ -1,4 +1,4 @@
-import { parseMarker } from '../../season/calendarMarker'
+import { parseMarker } from '../../season'
 import { addDays, localMidnightOf } from '../../time'
 import { subtractSecond } from './platforms'
 

@@ -1,5 +1,4 @@
-import { Refusal } from '../../season'
-import { LARGEST_PDF_BYTES, LARGEST_PDF_MEGABYTES } from '../../season/rulebookSchema'
+import { LARGEST_PDF_BYTES, LARGEST_PDF_MEGABYTES, Refusal } from '../../season'
 import { deleteIfPresent } from '../folders'
 import { runTransfer } from './runTransfer'
 

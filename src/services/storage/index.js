@@ -1,5 +1,4 @@
-import { stateOf } from '../../formats/tables'
-import { DATA_VERSION, migrateTables, withDefaults } from '../../formats/versions'
+import { DATA_VERSION, migrateTables, stateOf, withDefaults } from '../../formats'
 import { Refusal } from '../../season'
 import { listSafetyCopies } from '../backups/safetyCopies'
 import { deleteOwnFiles, emptyCache, listOwnPaths } from './ownFiles'

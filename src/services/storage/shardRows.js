@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { DATA_VERSION } from '../../formats/versions'
+import { DATA_VERSION } from '../../formats'
 import { checkRow, Refusal } from '../../season'
 import { SHARD_COUNT } from './shards'
 

@@ -1,4 +1,4 @@
-import { generalTablesOf, matchTablesOf, perTable } from '../../formats/tables'
+import { generalTablesOf, matchTablesOf, perTable } from '../../formats'
 import { MATCH_ROW_TABLES } from '../../season'
 
 const SHARD_BITS = 6
