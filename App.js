@@ -19,7 +19,24 @@ import {
   useAppState,
 } from './src/components'
 import { createStore, readClock, selectSettings } from './src/redux'
-import * as screens from './src/screens'
+import {
+  AboutScreen,
+  BackupPreviewScreen,
+  CatalogueScreen,
+  DashboardScreen,
+  MatchDetailScreen,
+  MatchFormScreen,
+  MatchesScreen,
+  OnlineImportScreen,
+  RecoveryScreen,
+  RulebooksScreen,
+  SearchAllScreen,
+  SettingsScreen,
+  StandingScreen,
+  ViewerScreen,
+  WelcomeScreen,
+  WorkRecordScreen,
+} from './src/screens'
 import { createServices } from './src/services'
 import { layout } from './src/theme'
 
@@ -37,10 +54,10 @@ const BOTTOM_BAR_HEIGHTS = {
   BackupPreview: 68,
 }
 const TABS = [
-  ['Dashboard', screens.DashboardScreen, 'chart-box'],
-  ['Matches', screens.MatchesScreen, 'calendar-month'],
-  ['Rulebooks', screens.RulebooksScreen, 'book-open-variant'],
-  ['Settings', screens.SettingsScreen, 'cog'],
+  ['Dashboard', DashboardScreen, 'chart-box'],
+  ['Matches', MatchesScreen, 'calendar-month'],
+  ['Rulebooks', RulebooksScreen, 'book-open-variant'],
+  ['Settings', SettingsScreen, 'cog'],
 ]
 
 const guardScreen = ({ children }) => <CrashBoundary>{children}</CrashBoundary>
@@ -83,23 +100,23 @@ const Screens = memo(function Screens() {
       screenOptions={{ headerShown: false, cardStyle: layout.fill }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="MatchForm" component={screens.MatchFormScreen} />
-      <Stack.Screen name="MatchDetail" component={screens.MatchDetailScreen} />
-      <Stack.Screen name="OnlineImport" component={screens.OnlineImportScreen} />
-      <Stack.Screen name="Standing" component={screens.StandingScreen} />
-      <Stack.Screen name="WorkRecord" component={screens.WorkRecordScreen} />
-      <Stack.Screen name="Viewer" component={screens.ViewerScreen} />
-      <Stack.Screen name="SearchAll" component={screens.SearchAllScreen} />
-      <Stack.Screen name="Catalogue" component={screens.CatalogueScreen} />
-      <Stack.Screen name="BackupPreview" component={screens.BackupPreviewScreen} />
-      <Stack.Screen name="About" component={screens.AboutScreen} />
+      <Stack.Screen name="MatchForm" component={MatchFormScreen} />
+      <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+      <Stack.Screen name="OnlineImport" component={OnlineImportScreen} />
+      <Stack.Screen name="Standing" component={StandingScreen} />
+      <Stack.Screen name="WorkRecord" component={WorkRecordScreen} />
+      <Stack.Screen name="Viewer" component={ViewerScreen} />
+      <Stack.Screen name="SearchAll" component={SearchAllScreen} />
+      <Stack.Screen name="Catalogue" component={CatalogueScreen} />
+      <Stack.Screen name="BackupPreview" component={BackupPreviewScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   )
 })
 
 const WelcomeOrScreens = () => {
   const welcomeSeen = useSelector((state) => selectSettings(state).welcomeSeen)
-  return welcomeSeen ? <Screens /> : <screens.WelcomeScreen />
+  return welcomeSeen ? <Screens /> : <WelcomeScreen />
 }
 
 const Shell = ({ persistor }) => {
@@ -115,7 +132,7 @@ const Shell = ({ persistor }) => {
     >
       <CrashBoundary isRoot>
         <Portal.Host>
-          <StorageGate persistor={persistor} Recovery={screens.RecoveryScreen}>
+          <StorageGate persistor={persistor} Recovery={RecoveryScreen}>
             <WelcomeOrScreens />
           </StorageGate>
           <MessageBar bottom={BOTTOM_BAR_HEIGHTS[topRouteName] ?? 0} />

@@ -20,7 +20,7 @@ export const MatchRow = memo(function MatchRow({ match }) {
   const { t } = useTranslation()
   const formats = useFormats()
   const navigation = useNavigation()
-  const { statusMarks, roleMarks } = useTheme()
+  const { roleMarks } = useTheme()
   const days = useSelector((state) => selectMatchDays(state, match.id))
   const hasClash = useSelector((state) => selectClashingIds(state).has(match.id))
 
