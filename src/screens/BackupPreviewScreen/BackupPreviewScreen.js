@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 import {
   ActionButton,
   BackupSummary,
+  ButtonBar,
   Screen,
   ScrollBody,
   useBackupImport,
   usePickBackup,
 } from '../../components'
-import { GUTTER, layout } from '../../theme'
 
 export const BackupPreviewScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation()
@@ -26,8 +24,7 @@ export const BackupPreviewScreen = ({ navigation, route: { params } }) => {
       <ScrollBody padded>
         <BackupSummary {...importState} />
       </ScrollBody>
-      <Divider />
-      <View style={[layout.column, layout.wrap, styles.buttons]}>
+      <ButtonBar>
         <ActionButton label={t('common.cancel')} disabled={isReplacing} onPress={closeScreen} />
         {error ? (
           <ActionButton
@@ -43,11 +40,7 @@ export const BackupPreviewScreen = ({ navigation, route: { params } }) => {
             onPress={applyBackup}
           />
         )}
-      </View>
+      </ButtonBar>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  buttons: { justifyContent: 'flex-end', paddingHorizontal: GUTTER, paddingVertical: 12 },
-})

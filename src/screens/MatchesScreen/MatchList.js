@@ -40,8 +40,7 @@ export const MatchList = () => {
     [matchesByStatus, query],
   )
   const rows = useMemo(() => listRows(groups, shownStatuses), [groups, shownStatuses])
-  // A new result remounts the list, which scrolls to the top and renders only one screen at first.
-  const listKey = `${shownStatuses.join()}/${query === '' ? 'all' : rows.length}`
+  const isFiltered = query !== '' || shownStatuses.length > 0
 
   function clearFilters() {
     setSearchInput('')
@@ -68,7 +67,7 @@ export const MatchList = () => {
           </EmptyState>
         )}
       </View>
-      <Rows key={listKey} data={rows} renderItem={renderRow} />
+      <Rows data={rows} isFiltered={isFiltered} renderItem={renderRow} />
     </>
   )
 }

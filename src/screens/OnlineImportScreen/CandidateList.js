@@ -89,6 +89,7 @@ export const CandidateList = ({ sourceMatches, skippedRows, host }) => {
       </View>
       <RowList
         data={rows}
+        isFiltered={query !== '' || selectedLevels.length > 0}
         renderItem={renderRow}
         ListHeaderComponent={<SkippedRows skippedRows={skippedRows} />}
         ListEmptyComponent={noResults}

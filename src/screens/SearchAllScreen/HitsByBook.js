@@ -77,6 +77,7 @@ export const HitsByBook = memo(function HitsByBook({ books, query }) {
 
   return (
     <RowList
+      key={query}
       tabIndex={0}
       data={rows}
       renderItem={renderRow}

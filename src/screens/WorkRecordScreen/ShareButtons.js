@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import { ActionButton, useDataTask, useServices } from '../../components'
+import { ActionButton, ButtonBar, useDataTask, useServices } from '../../components'
 import { buildWorkRecordReport, buildWorkRecordSheet } from '../../formats'
 import { useFormats } from '../../i18n'
 import { selectSettings } from '../../redux'
-import { layout } from '../../theme'
 
 export const ShareButtons = ({ year, matches }) => {
   const { t } = useTranslation()
@@ -25,29 +23,25 @@ export const ShareButtons = ({ year, matches }) => {
   const isSharing = isSharingPdf || isSharingCsv
 
   return (
-    <>
-      <Divider />
-      <View style={[layout.column, layout.wrap, layout.inset, styles.bar]}>
-        <ActionButton
-          mode="outlined"
-          label={t('reports.shareCsv')}
-          disabled={isSharing}
-          onPress={shareCsv}
-          style={styles.button}
-        />
-        <ActionButton
-          mode="contained"
-          label={isSharingPdf ? t('reports.preparing') : t('reports.sharePdf')}
-          disabled={isSharing}
-          onPress={sharePdf}
-          style={styles.button}
-        />
-      </View>
-    </>
+    <ButtonBar>
+      <ActionButton
+        mode="outlined"
+        label={t('reports.shareCsv')}
+        disabled={isSharing}
+        onPress={shareCsv}
+        style={styles.button}
+      />
+      <ActionButton
+        mode="contained"
+        label={isSharingPdf ? t('reports.preparing') : t('reports.sharePdf')}
+        disabled={isSharing}
+        onPress={sharePdf}
+        style={styles.button}
+      />
+    </ButtonBar>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: 10, rowGap: 8 },
   button: { flexGrow: 1, minWidth: '45%' },
 })
