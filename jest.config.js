@@ -23,7 +23,7 @@ const phoneProject = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+  testMatch: ['<rootDir>/test/screens/*.test.js', `<rootDir>/test/screens/${platform}/*.test.js`],
   transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.js'],
