@@ -42,6 +42,9 @@ const INPUT_TEXTS = [
 
 const pickItem = (items, randomInteger) => items[randomInteger % items.length]
 
+// Chromium itself logs the catalogue's sample download that breaks off on purpose.
+test.use({ expectedErrors: /ERR_CONTENT_LENGTH_MISMATCH/ })
+
 test(`${STEP_COUNT} random inputs leave a valid state`, async ({ app, page, server, baseURL }) => {
   test.setTimeout(900_000)
   const tables = buildSampleSeason(localDateOf(new Date()))
