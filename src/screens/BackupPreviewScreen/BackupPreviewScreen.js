@@ -16,13 +16,13 @@ export const BackupPreviewScreen = ({ navigation, route: { params } }) => {
   }
 
   const pickAnotherFile = usePickBackup((source) => navigation.setParams({ source }))
-  const { applyBackup, ...importState } = useBackupImport(params.source, closeScreen)
-  const { backup, error, isReplacing } = importState
+  const { applyBackup, ...summaryProps } = useBackupImport(params.source, closeScreen)
+  const { backup, error, isReplacing } = summaryProps
 
   return (
     <Screen back title={params.source.kind ? t('safetyCopies.restore') : t('backup.import')}>
       <ScrollBody padded>
-        <BackupSummary {...importState} />
+        <BackupSummary {...summaryProps} />
       </ScrollBody>
       <ButtonBar>
         <ActionButton label={t('common.cancel')} disabled={isReplacing} onPress={closeScreen} />

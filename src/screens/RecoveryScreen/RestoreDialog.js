@@ -3,12 +3,12 @@ import { ActionButton, BackupSummary, DialogFrame, useBackupImport } from '../..
 
 export const RestoreDialog = ({ source, onClose }) => {
   const { t } = useTranslation()
-  const { applyBackup, ...importState } = useBackupImport(source)
-  const confirmButton = !importState.error && (
+  const { applyBackup, ...summaryProps } = useBackupImport(source)
+  const confirmButton = !summaryProps.error && (
     <ActionButton
       mode="contained"
       label={t('backup.replace')}
-      disabled={!importState.backup || importState.isReplacing}
+      disabled={!summaryProps.backup || summaryProps.isReplacing}
       onPress={applyBackup}
     />
   )
@@ -19,7 +19,7 @@ export const RestoreDialog = ({ source, onClose }) => {
       actions={confirmButton}
       onClose={onClose}
     >
-      <BackupSummary {...importState} />
+      <BackupSummary {...summaryProps} />
     </DialogFrame>
   )
 }
