@@ -1,16 +1,16 @@
 import { LARGEST_PDF_BYTES, LARGEST_PDF_MEGABYTES, Refusal } from '../season'
+import { openByteSource } from './fileHandles'
 import { cacheFolder, deleteIfPresent, privateFolder } from './folders'
 
 const DIRECTORY_NAME = 'rulebooks'
 const HEADER_BYTES = 1024
-const READ_ONLY = 'r'
 
 function hasPdfHeader(file) {
-  const handle = file.open(READ_ONLY)
+  const source = openByteSource(file)
   try {
-    return String.fromCharCode(...handle.readBytes(HEADER_BYTES)).includes('%PDF')
+    return String.fromCharCode(...source.readBytes(0, HEADER_BYTES)).includes('%PDF')
   } finally {
-    handle.close()
+    source.close()
   }
 }
 

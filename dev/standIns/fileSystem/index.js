@@ -1,4 +1,4 @@
-import { CACHE, DOCUMENTS, joinBytes, NO_BYTES, openDisk, parentOf } from './disk'
+import { CACHE, DOCUMENTS, NO_BYTES, openDisk, parentOf } from './disk'
 import { downloadFile } from './download'
 import { openForAppending } from './writeHandle'
 
@@ -85,12 +85,9 @@ export async function createFileSystem({ platform, shelf }) {
     open(mode) {
       return mode === 'wa' ? openForAppending(disk, this.uri) : openForReading(disk.read(this.uri))
     }
-    write(content, { append } = {}) {
+    write(content) {
       const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content
-      disk.write(
-        this.uri,
-        joinBytes(append && this.exists ? [disk.read(this.uri), bytes] : [bytes]),
-      )
+      disk.write(this.uri, new Uint8Array(bytes))
     }
     async copy(destination, options) {
       disk.write(freeTarget(this, destination, options), await disk.read(this.uri))

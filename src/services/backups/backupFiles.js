@@ -1,15 +1,14 @@
 import { readBackup, writeBackup } from '../../formats'
 import { Refusal } from '../../season'
+import { openAppendHandle } from '../fileHandles'
 import { deleteIfPresent } from '../folders'
 import { runInSlices } from '../runInSlices'
 
-const APPEND_MODE = 'wa'
 const BYTES_PER_DECODE = 256 * 1024
 
-// On a full disk, iOS crashes in `file.write(text, { append: true })`. A file handle throws.
 async function writeThroughHandle(file, tables, exportedAt, sliceOptions) {
   file.write('')
-  const handle = file.open(APPEND_MODE)
+  const handle = openAppendHandle(file)
   const encoder = new TextEncoder()
   const writeChunk = (text) => handle.writeBytes(encoder.encode(text))
   try {

@@ -1,5 +1,5 @@
 import { cacheFolder, deleteIfPresent } from '../folders'
-import { appendBytes } from './fileHandles'
+import { appendBytes } from '../fileHandles'
 
 const DIRECTORY_NAME = 'highlighted'
 

@@ -1,6 +1,6 @@
 import { INDEX_VERSION } from '../../rulebookText'
 import { deleteIfPresent, privateFolder } from '../folders'
-import { appendBytes, openByteSource } from './fileHandles'
+import { appendBytes, openByteSource } from '../fileHandles'
 
 const WRITE_BATCH_BYTES = 250_000
 

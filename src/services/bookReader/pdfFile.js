@@ -1,6 +1,6 @@
 import { openPdf } from '../../rulebookText'
 import { Refusal } from '../../season'
-import { openByteSource } from './fileHandles'
+import { openByteSource } from '../fileHandles'
 
 export async function openPdfFile({ getRandomValues }, file, password) {
   if (!file.exists) throw new Refusal('pdfMissing')

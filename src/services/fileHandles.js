@@ -14,9 +14,13 @@ export function openByteSource(file) {
   }
 }
 
-/** Uses a handle because `file.write(bytes, { append: true })` crashes iOS if the disk is full. */
+/** On a full disk, a handle throws, whereas `file.write(bytes, { append: true })` crashes iOS. */
+export function openAppendHandle(file) {
+  return file.open(APPEND_MODE)
+}
+
 export function appendBytes(file, bytes) {
-  const handle = file.open(APPEND_MODE)
+  const handle = openAppendHandle(file)
   try {
     handle.writeBytes(bytes)
   } finally {
