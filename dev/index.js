@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo'
+import { InteractionManager } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 import { loadFonts } from './fonts'
 import { Preview } from './Preview'
@@ -9,6 +10,9 @@ import { createPdfComponent } from './standIns/pdf'
 
 // Detaches inactive screens, which is the default on Android and iOS.
 enableScreens()
+// With a deadline, lists render further rows from a timer, as on a phone. Without one,
+// react-native-web waits for an idle callback, which a browser may postpone indefinitely.
+InteractionManager.setDeadline(16)
 
 async function start() {
   const [device] = await Promise.all([createStandInDevice({ host: browserHost }), loadFonts()])

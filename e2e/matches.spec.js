@@ -32,6 +32,13 @@ test('a new search result starts at the top of the list', async ({ app, page }) 
   await expect(app.heading('Fix')).toBeInViewport()
 })
 
+test('the preview renders further rows without an idle callback', async ({ app, page }) => {
+  await page.addInitScript(() => (globalThis.requestIdleCallback = () => 1))
+  await app.startWith(buildLargeSeason(300))
+  await app.openTab('Matches')
+  await expect.poll(() => app.button(/Shooter, RO/).count()).toBeGreaterThan(14)
+})
+
 test('in a wide window the dev panel loads a sample season', async ({ app, page }) => {
   await app.startFresh()
   await expect(app.button('Load sample season')).toBeHidden()
