@@ -1,11 +1,11 @@
+import { isConfirmed } from './upcoming'
+
 export const hasRole = (day) => day.role !== 'None'
 
 export const hasCalendarEventIds = (match) => match.calendarEventIds.length > 0
 
 export function filterExportableMatches(matches, today) {
-  return matches.filter(
-    ({ status, endDate }) => (status === 'Fix' || status === 'Active') && endDate >= today,
-  )
+  return matches.filter((match) => isConfirmed(match) && match.endDate >= today)
 }
 
 /** `inspection` is the result of `inspectCalendar`, `{ errorCode }`, or null while it is pending. */
