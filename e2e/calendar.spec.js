@@ -1,4 +1,5 @@
 import { buildTables } from '../dev/samples/buildTables'
+import { chooseBackupFile } from './support/backups'
 import {
   callCalendarControl,
   EXPECTED_EVENTS,
@@ -6,6 +7,7 @@ import {
   listEventSummaries,
   openMatchToExport,
 } from './support/calendar'
+import { captureDownload } from './support/fileTransfer'
 import { expect, test } from './support/test'
 
 const CALENDAR_IDS = { personal: '1', shooting: '2', club: '3' }
@@ -104,9 +106,8 @@ test('export, backup, import, export leaves two events for two RO days', async (
   await openExportedMatch(app)
   await app.tap('Back')
   await app.openTab('Settings')
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Export backup')])
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap('Import backup')])
-  await chooser.setFiles(await download.path())
+  const { text } = await captureDownload(page, app, 'Export backup')
+  await chooseBackupFile(page, app, text)
   await app.tap('Replace data')
   await expect(app.button('Replace data')).toBeHidden()
 

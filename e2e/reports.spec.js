@@ -1,4 +1,5 @@
-import { captureCsv, capturePrintedPage, printToPdfPages } from './support/reports'
+import { captureDownload } from './support/fileTransfer'
+import { capturePrintedPage, printToPdfPages } from './support/reports'
 import { SPECIAL_CHARACTER_NAME, startSeason } from './support/season'
 import { expect, test } from './support/test'
 
@@ -26,7 +27,7 @@ test.describe('the work record', () => {
   })
 
   test('shares a CSV in which the match name stays text', async ({ app, page }) => {
-    expect(await captureCsv(app, page, 'Share as CSV')).toEqual({
+    expect(await captureDownload(page, app, 'Share as CSV')).toEqual({
       fileName: 'Work-record-2027.csv',
       text: expect.stringContaining(`2027-05-03,${CSV_ESCAPED_NAME},,Level 2,,,National,2.5\r\n`),
     })
@@ -96,7 +97,7 @@ test.describe('with the device region Germany and the app in English', () => {
 
   test("the CSV of the year's entries has semicolons and decimal commas", async ({ app, page }) => {
     await startSeason(app, page, [activeMatch], { settings: { language: 'en' } })
-    const { text } = await captureCsv(app, page, 'Entries as CSV')
+    const { text } = await captureDownload(page, app, 'Entries as CSV')
     expect(text).toContain(`2027-05-03;${CSV_ESCAPED_NAME};;Expense;Travel;;;;-32,50;EUR\r\n`)
   })
 })

@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises'
+import { captureDownload, uploadFile } from './fileTransfer'
 
 /** Taps `buttonName` and answers the file chooser with `content`. */
 export async function chooseBackupFile(page, app, content, buttonName = 'Import backup') {
-  const chooser = page.waitForEvent('filechooser')
-  await app.tap(buttonName)
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(content) }
-  await (await chooser).setFiles(file)
+  const file = { name: 'backup.json', mimeType: 'application/json', content }
+  await uploadFile(page, app, buttonName, file)
 }
 
 /** Ends on the Settings tab. */
@@ -19,9 +17,8 @@ export async function importBackup(page, app, content) {
 
 /** Taps `buttonName`. Resolves to the downloaded file's parsed JSON. */
 export async function exportBackup(page, app, buttonName = 'Export backup') {
-  const download = page.waitForEvent('download')
-  await app.tap(buttonName)
-  return JSON.parse(await readFile(await (await download).path(), 'utf8'))
+  const { text } = await captureDownload(page, app, buttonName)
+  return JSON.parse(text)
 }
 
 /** Kills the app and restarts it on the recovery screen. */

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { buildTables, sampleId } from '../../dev/samples/buildTables'
+import { uploadFile } from './fileTransfer'
 import { test as baseTest } from './test'
 
 export const FIRST_BOOK_ID = sampleId(1)
@@ -34,10 +35,8 @@ export function driveBooks(page, app) {
       }),
 
     async chooseFile(buttonName, fileName, content) {
-      const chooser = page.waitForEvent('filechooser')
-      await app.tap(buttonName)
-      const file = { name: fileName, mimeType: 'application/pdf', buffer: Buffer.from(content) }
-      await (await chooser).setFiles(file)
+      const file = { name: fileName, mimeType: 'application/pdf', content }
+      await uploadFile(page, app, buttonName, file)
     },
 
     async addPdf(title, bytes) {

@@ -2,8 +2,8 @@ import { SAMPLE_BOOKS } from '../../dev/samples/books'
 import { buildTables } from '../../dev/samples/buildTables'
 import { chooseBackupFile, exportBackup, restartWithCorruptRow } from './backups'
 import { exportMatch } from './calendar'
+import { captureDownload } from './fileTransfer'
 import { loadCatalogue } from './online'
-import { captureCsv } from './reports'
 import { driveBooks } from './rulebooks'
 import { openStanding } from './season'
 
@@ -61,7 +61,7 @@ export const SCREEN_TOUR = [
     async open(app, page) {
       await app.tap('Back')
       await app.tap('Work record')
-      await captureCsv(app, page, 'Share as CSV')
+      await captureDownload(page, app, 'Share as CSV')
     },
   },
   {
